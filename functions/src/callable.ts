@@ -1,0 +1,30 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableRequest,
+} from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import { FUNCTIONS_REGION } from '@/domain/backend';
+
+export type Caller = NonNullable<CallableRequest['auth']>;
+
+/** Defines a callable that needs a signed-in caller and input that matches `inputSchema`. */
+export function defineCallable<Input, Result>(
+  inputSchema: z.ZodType<Input>,
+  handleCall: (input: Input, caller: Caller) => Promise<Result>,
+): CallableFunction<unknown, Promise<Result>> {
+  return onCall({ region: FUNCTIONS_REGION }, async ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'The caller is not signed in.');
+    return handleCall(parseInput(inputSchema, data), auth);
+  });
+}
+
+function parseInput<Input>(inputSchema: z.ZodType<Input>, data: unknown): Input {
+  const result = inputSchema.safeParse(data ?? {});
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const field = issue?.path.join('.') || 'data';
+  throw new HttpsError('invalid-argument', `${field}: ${issue?.message}`, { field });
+}
