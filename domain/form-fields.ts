@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { MAX_TEXT_LENGTH } from './limits';
+
+/** The messages of the form schemas. Each is a key that the app translates. */
+export const FORM_ERROR_KEYS = [
+  'required',
+  'textTooLong',
+  'notesTooLong',
+  'zipFormat',
+  'emailFormat',
+  'phoneFormat',
+  'dateInvalid',
+  'dateInFuture',
+  'dateBeforeBirth',
+] as const;
+export type FormErrorKey = (typeof FORM_ERROR_KEYS)[number];
+
+/** One line of typed or pasted text, trimmed, with plain single spaces. */
+export const textFieldSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .max(MAX_TEXT_LENGTH, 'textTooLong');
+
+export const requiredTextFieldSchema = textFieldSchema.min(1, 'required');
+
+export function convertEmptyToNull(text: string): string | null {
+  return text === '' ? null : text;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { vaccinationSchema, type Vaccination, type Vaccine } from './animals';
+import type { IsoDate } from './dates';
+import { convertEmptyToNull, textFieldSchema } from './form-fields';
+import { MAX_NOTES_LENGTH } from './limits';
+
+export interface VaccinationFormInput {
+  vaccine: Vaccine;
+  date: IsoDate;
+  vet: string;
+}
+export type VaccinationFormValues = Pick<Vaccination, 'vaccine' | 'date' | 'vet'>;
+
+export interface DoseDateRange {
+  horseBirthDate: IsoDate;
+  today: IsoDate;
+}
+
+export function createVaccinationFormSchema({
+  horseBirthDate,
+  today,
+}: DoseDateRange): z.ZodType<VaccinationFormValues, VaccinationFormInput> {
+  return z.object({
+    vaccine: vaccinationSchema.shape.vaccine,
+    date: z.iso
+      .date({ error: 'dateInvalid', abort: true })
+      .refine((date) => date <= today, 'dateInFuture')
+      .refine((date) => date >= horseBirthDate, 'dateBeforeBirth'),
+    vet: textFieldSchema.transform(convertEmptyToNull),
+  });
+}
+
+/** Notes on a horse or a ride. Line breaks are kept. */
+export const notesFormSchema = z.object({
+  notes: z.string().trim().max(MAX_NOTES_LENGTH, 'notesTooLong').transform(convertEmptyToNull),
+});
+export type NotesFormInput = z.input<typeof notesFormSchema>;
+export type NotesFormValues = z.output<typeof notesFormSchema>;
