@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { compareDocuments, documentSchema, type AssociationDocument } from './document';
+
+/** `pending` and `failed` are asked for again; `no-text` is a scan. */
+const textStatusSchema = z.enum(['pending', 'ready', 'no-text', 'too-many-pages', 'failed']);
+export type TextStatus = z.infer<typeof textStatusSchema>;
+
+/** A downloaded version. One storage write replaces all of it, so its parts always agree. */
+export const storedDocumentSchema = z.object({
+  /** Stays the same across updates. */
+  storageKey: z.string(),
+  /** The account that may see this copy, or `null` for a public document. */
+  ownerKey: z.string().nullable(),
+  /** The record as it was at download time, with the file's measured `sizeBytes`. */
+  document: documentSchema,
+  /** The name of the PDF and of its search index, without an extension. */
+  fileStem: z.string(),
+  textStatus: textStatusSchema,
+  lastPageNumber: z.number(),
+  bookmarkedPageNumbers: z.array(z.number()),
+});
+export type StoredDocument = z.infer<typeof storedDocumentSchema>;
+
+export interface DocumentAccount {
+  uid: string;
+  memberId: string;
+}
+
+export interface DocumentListItem {
+  /** The server's record, or the stored one if the server's list does not have it. */
+  document: AssociationDocument;
+  stored: StoredDocument | null;
+  hasUpdate: boolean;
+}
+
+export function getAccountKey({ uid, memberId }: DocumentAccount): string {
+  return `${uid}/${memberId}`;
+}
+
+export function getOwnerKey(
+  document: AssociationDocument,
+  account: DocumentAccount | null,
+): string | null {
+  return document.public || account === null ? null : getAccountKey(account);
+}
+
+/** Returns the copy of `documentId` that `account` may see; `null` is a signed-out visitor. */
+export function findStoredDocument(
+  storedDocuments: readonly StoredDocument[],
+  documentId: string,
+  account: DocumentAccount | null,
+): StoredDocument | null {
+  const copies = storedDocuments.filter(({ document }) => document.id === documentId);
+  const ownCopy = account && copies.find(({ ownerKey }) => ownerKey === getAccountKey(account));
+  return ownCopy ?? copies.find(({ ownerKey }) => ownerKey === null) ?? null;
+}
+
+/** Merges the server's list with the downloads, which stay listed without that list. */
+export function createDocumentList(
+  serverDocuments: readonly AssociationDocument[],
+  storedDocuments: readonly StoredDocument[],
+  account: DocumentAccount | null,
+): DocumentListItem[] {
+  const itemsById = new Map<string, DocumentListItem>();
+  for (const { document } of storedDocuments) {
+    const stored = findStoredDocument(storedDocuments, document.id, account);
+    if (stored) itemsById.set(document.id, { document: stored.document, stored, hasUpdate: false });
+  }
+  for (const document of serverDocuments) {
+    const stored = itemsById.get(document.id)?.stored ?? null;
+    const hasUpdate = stored !== null && stored.document.version !== document.version;
+    itemsById.set(document.id, { document, stored, hasUpdate });
+  }
+  return [...itemsById.values()].sort((first, second) =>
+    compareDocuments(first.document, second.document),
+  );
+}
