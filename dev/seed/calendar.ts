@@ -11,7 +11,7 @@ import { getNextSaturday } from './dates';
 import { createTournament, createTournamentSeries, type SeedTournament } from './tournaments';
 
 const TOURNAMENTS_PER_SCALE = 250;
-const ATTENDED_TOURNAMENTS_PER_SCALE = 22;
+const ATTENDED_TOURNAMENTS_PER_SCALE = 23;
 
 type FeaturedName =
   | 'rheinlandOpen'
