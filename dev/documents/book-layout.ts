@@ -96,7 +96,7 @@ export function drawParagraph(
   book: Book,
   page: PDFPage,
   text: string,
-  { x = MARGIN, y, size = 11.5, font = book.regularFont, color = COLORS.text }: ParagraphOptions,
+  { x = MARGIN, y, size = 13, font = book.regularFont, color = COLORS.text }: ParagraphOptions,
 ): number {
   const lines: string[] = [];
   let line = '';

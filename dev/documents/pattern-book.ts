@@ -63,7 +63,7 @@ function drawPattern(book: Book, { title, divisions, manoeuvres, obstacles }: Pa
   let y = arenaBottom - 56;
   manoeuvres.forEach(({ instruction }, index) => {
     drawNumber(book, page, index + 1, MARGIN + 8, y + 4);
-    y = drawParagraph(book, page, instruction, { x: MARGIN + 26, y }) - 10;
+    y = drawParagraph(book, page, instruction, { x: MARGIN + 26, y, size: 12 }) - 10;
   });
 }
 

@@ -26,7 +26,7 @@ export interface Regulation {
 
 const FIRST_CHAPTER_PAGE_NUMBER = 3;
 const CLAUSE_INDENT = 40;
-const ROW_HEIGHT = 21;
+const ROW_HEIGHT = 22;
 
 export async function createRegulationPdf(
   { title, subtitle, chapters }: Regulation,
@@ -44,7 +44,7 @@ function drawContents(book: Book, chapters: Chapter[]): void {
     const y = top - index * ROW_HEIGHT;
     drawParagraph(book, page, `§ ${index + 1}`, { y, color: COLORS.muted });
     drawParagraph(book, page, title, { x: MARGIN + CLAUSE_INDENT, y });
-    drawRightAligned(book, page, String(FIRST_CHAPTER_PAGE_NUMBER + index), y, 11.5);
+    drawRightAligned(book, page, String(FIRST_CHAPTER_PAGE_NUMBER + index), y, 13);
   });
 }
 
@@ -56,7 +56,7 @@ function drawChapter(book: Book, { title, clauses, table }: Chapter, chapterNumb
   clauses.forEach(([heading, text], index) => {
     drawParagraph(book, page, `${chapterNumber}.${index + 1}`, { y, font, color: COLORS.accent });
     y = drawParagraph(book, page, heading, { x, y, font });
-    y = drawParagraph(book, page, text, { x, y }) - 12;
+    y = drawParagraph(book, page, text, { x, y }) - 16;
   });
   if (table) drawTable(book, page, table, y - 4);
 }
@@ -68,7 +68,7 @@ function drawTable(book: Book, page: PDFPage, rows: [string, string][], top: num
       const size = { width: CONTENT_WIDTH + 16, height: ROW_HEIGHT };
       page.drawRectangle({ x: MARGIN - 8, y: y - 7, ...size, color: COLORS.tint });
     }
-    drawParagraph(book, page, label, { y, size: 10.5 });
-    drawRightAligned(book, page, value, y, 10.5);
+    drawParagraph(book, page, label, { y, size: 12 });
+    drawRightAligned(book, page, value, y, 12);
   });
 }

@@ -56,6 +56,25 @@ export function findStoredDocument(
   return ownCopy ?? copies.find(({ ownerKey }) => ownerKey === null) ?? null;
 }
 
+/** Returns the record of a finished download. It takes over the bookmarks of the copy it replaces. */
+export function createStoredDocument(
+  storedDocuments: readonly StoredDocument[],
+  document: AssociationDocument,
+  account: DocumentAccount | null,
+  fileStem: string,
+): StoredDocument {
+  const previous = findStoredDocument(storedDocuments, document.id, account);
+  return {
+    storageKey: previous?.storageKey ?? fileStem,
+    ownerKey: getOwnerKey(document, account),
+    document,
+    fileStem,
+    textStatus: 'pending',
+    lastPageNumber: previous?.document.version === document.version ? previous.lastPageNumber : 1,
+    bookmarkedPageNumbers: previous?.bookmarkedPageNumbers ?? [],
+  };
+}
+
 /** Merges the server's list with the downloads, which stay listed without that list. */
 export function createDocumentList(
   serverDocuments: readonly AssociationDocument[],
