@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { createServer } from 'node:net';
+import { createServer, type ListenOptions } from 'node:net';
 
 import { LOOPBACK_HOST, PORTS } from '@/dev/emulators';
 import firebaseJson from '@/firebase.json';
@@ -56,12 +56,17 @@ function isInstalled({ executable, versionArgument }: Program): boolean {
   return spawnSync(executable, [versionArgument], { stdio: 'ignore' }).status === 0;
 }
 
-function isPortAvailable(port: number): Promise<boolean> {
+function canListen(options: ListenOptions): Promise<boolean> {
   return new Promise((resolve) => {
     const server = createServer();
     server.once('error', () => resolve(false));
-    server.listen(port, LOOPBACK_HOST, () => server.close(() => resolve(true)));
+    server.listen(options, () => server.close(() => resolve(true)));
   });
+}
+
+// On macOS, a listener on all interfaces and one on loopback do not conflict, so both are tried.
+async function isPortAvailable(port: number): Promise<boolean> {
+  return (await canListen({ port, host: LOOPBACK_HOST })) && canListen({ port });
 }
 
 /** Throws one error that names every missing program and every busy port. */

@@ -46,8 +46,10 @@ export async function startPreviewDevServer(scope: ScriptScope): Promise<void> {
   await copyPdfAssets();
   const command = createExpoCommand({
     name: "Expo's dev server",
-    args: ['start', '--web', '--port', String(PORTS.preview)],
+    args: ['start', '--web', '--localhost', '--port', String(PORTS.preview)],
     cwd: PREVIEW_DIRECTORY,
+    // Expo listens on `localhost`, which can resolve to ::1, while APP_URL is an IPv4 address.
+    env: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first` },
     logFileName: 'expo.log',
   });
   await startService(scope, command, isMetroRunning);
