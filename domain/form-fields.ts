@@ -16,11 +16,16 @@ export const FORM_ERROR_KEYS = [
 ] as const;
 export type FormErrorKey = (typeof FORM_ERROR_KEYS)[number];
 
+/** Counts UTF-16 units, as firestore.rules does. Zod's `max` counts code points and allows more. */
+export function createLengthCheck(maxLength: number): (text: string) => boolean {
+  return (text) => text.length <= maxLength;
+}
+
 /** One line of typed or pasted text, trimmed, with plain single spaces. */
 export const textFieldSchema = z
   .string()
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-  .max(MAX_TEXT_LENGTH, 'textTooLong');
+  .refine(createLengthCheck(MAX_TEXT_LENGTH), 'textTooLong');
 
 export const requiredTextFieldSchema = textFieldSchema.min(1, 'required');
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { vaccinationSchema, type Vaccination, type Vaccine } from './animals';
 import type { IsoDate } from './dates';
-import { convertEmptyToNull, textFieldSchema } from './form-fields';
+import { convertEmptyToNull, createLengthCheck, textFieldSchema } from './form-fields';
 import { MAX_NOTES_LENGTH } from './limits';
 
 export interface VaccinationFormInput {
@@ -22,7 +22,7 @@ export function createVaccinationFormSchema({
   today,
 }: DoseDateRange): z.ZodType<VaccinationFormValues, VaccinationFormInput> {
   return z.object({
-    vaccine: vaccinationSchema.shape.vaccine,
+    vaccine: z.enum(vaccinationSchema.shape.vaccine.options, 'required'),
     date: z.iso
       .date({ error: 'dateInvalid', abort: true })
       .refine((date) => date <= today, 'dateInFuture')
@@ -33,7 +33,11 @@ export function createVaccinationFormSchema({
 
 /** Notes on a horse or a ride. Line breaks are kept. */
 export const notesFormSchema = z.object({
-  notes: z.string().trim().max(MAX_NOTES_LENGTH, 'notesTooLong').transform(convertEmptyToNull),
+  notes: z
+    .string()
+    .trim()
+    .refine(createLengthCheck(MAX_NOTES_LENGTH), 'notesTooLong')
+    .transform(convertEmptyToNull),
 });
 export type NotesFormInput = z.input<typeof notesFormSchema>;
 export type NotesFormValues = z.output<typeof notesFormSchema>;

@@ -4,6 +4,7 @@ import {
   FieldValue,
   GrpcStatus,
   type DocumentReference,
+  type DocumentSnapshot,
   type Timestamp,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
@@ -57,8 +58,9 @@ async function acquireLease(leaseRef: DocumentReference): Promise<Timestamp> {
 
 /** Returns the lease's write time, or `null` if another task holds it. */
 async function tryAcquireLease(leaseRef: DocumentReference): Promise<Timestamp | null> {
-  const { readTime, updateTime } = await leaseRef.get();
-  if (updateTime && readTime.toMillis() - updateTime.toMillis() < LEASE_DURATION_MS) return null;
+  const lease = await leaseRef.get();
+  if (isHeld(lease)) return null;
+  const { updateTime } = lease;
   const fields = { acquiredAt: FieldValue.serverTimestamp() };
   try {
     const { writeTime } = updateTime
@@ -69,6 +71,12 @@ async function tryAcquireLease(leaseRef: DocumentReference): Promise<Timestamp |
     if (isWriteConflict(error)) return null;
     throw error;
   }
+}
+
+function isHeld(lease: DocumentSnapshot): boolean {
+  const acquiredAt: Timestamp | undefined = lease.get('acquiredAt');
+  if (!acquiredAt) return false;
+  return lease.readTime.toMillis() - acquiredAt.toMillis() < LEASE_DURATION_MS;
 }
 
 /** Never rejects: the task's result stands, and a lease that is left behind expires. */
