@@ -1,9 +1,9 @@
+import type { Account } from '@/domain/account';
 import type { AssociationDocument } from '@/domain/documents/document';
 import { splitIntoChunks } from '@/domain/documents/page-text';
 import {
   createDocumentList,
   findStoredDocument,
-  type DocumentAccount,
   type DocumentListItem,
   type StoredDocument,
 } from '@/domain/documents/stored-document';
@@ -18,7 +18,7 @@ import { ScopedStorage } from '@/services/scoped-storage';
 import { createInMemoryFiles } from './in-memory-files';
 import { createInMemoryStorage } from './in-memory-storage';
 
-export const ACCOUNT: DocumentAccount = { uid: 'uid-a', memberId: 'member-a' };
+export const ACCOUNT: Account = { uid: 'uid-a', memberId: 'member-a' };
 
 export function createPdfContent(version: string): string {
   return `%PDF-1.7\n% version ${version}\nstartxref\n9\n%%EOF\n`;
@@ -106,7 +106,7 @@ export class LibraryHarness {
     return this.library.downloads.getState()[getDownloadKey('rulebook', ACCOUNT)];
   }
 
-  getList(account: DocumentAccount | null, listed: AssociationDocument[] = []): DocumentListItem[] {
+  getList(account: Account | null, listed: AssociationDocument[] = []): DocumentListItem[] {
     return createDocumentList(listed, this.library.repository.getRecords(), account);
   }
 

@@ -33,3 +33,9 @@ export function compareDocuments(first: AssociationDocument, second: Association
     first.id.localeCompare(second.id)
   );
 }
+
+/** Returns `null` unless `text` is a whole number from 1 to `pageCount`. */
+export function parsePageNumber(text: string, pageCount: number): number | null {
+  const pageNumber = /^\d+$/.test(text.trim()) ? Number(text) : 0;
+  return pageNumber >= 1 && pageNumber <= pageCount ? pageNumber : null;
+}

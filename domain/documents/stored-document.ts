@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { getAccountScopeName, type Account } from '@/domain/account';
+
 import { compareDocuments, documentSchema, type AssociationDocument } from './document';
 
 /** `pending` and `failed` are asked for again; `no-text` is a scan. */
@@ -22,11 +24,6 @@ export const storedDocumentSchema = z.object({
 });
 export type StoredDocument = z.infer<typeof storedDocumentSchema>;
 
-export interface DocumentAccount {
-  uid: string;
-  memberId: string;
-}
-
 export interface DocumentListItem {
   /** The server's record, or the stored one if the server's list does not have it. */
   document: AssociationDocument;
@@ -34,25 +31,19 @@ export interface DocumentListItem {
   hasUpdate: boolean;
 }
 
-export function getAccountKey({ uid, memberId }: DocumentAccount): string {
-  return `${uid}/${memberId}`;
-}
-
-export function getOwnerKey(
-  document: AssociationDocument,
-  account: DocumentAccount | null,
-): string | null {
-  return document.public || account === null ? null : getAccountKey(account);
+export function getOwnerKey(document: AssociationDocument, account: Account | null): string | null {
+  return document.public || account === null ? null : getAccountScopeName(account);
 }
 
 /** Returns the copy of `documentId` that `account` may see; `null` is a signed-out visitor. */
 export function findStoredDocument(
   storedDocuments: readonly StoredDocument[],
   documentId: string,
-  account: DocumentAccount | null,
+  account: Account | null,
 ): StoredDocument | null {
   const copies = storedDocuments.filter(({ document }) => document.id === documentId);
-  const ownCopy = account && copies.find(({ ownerKey }) => ownerKey === getAccountKey(account));
+  const ownCopy =
+    account && copies.find(({ ownerKey }) => ownerKey === getAccountScopeName(account));
   return ownCopy ?? copies.find(({ ownerKey }) => ownerKey === null) ?? null;
 }
 
@@ -60,7 +51,7 @@ export function findStoredDocument(
 export function createStoredDocument(
   storedDocuments: readonly StoredDocument[],
   document: AssociationDocument,
-  account: DocumentAccount | null,
+  account: Account | null,
   fileStem: string,
 ): StoredDocument {
   const previous = findStoredDocument(storedDocuments, document.id, account);
@@ -79,7 +70,7 @@ export function createStoredDocument(
 export function createDocumentList(
   serverDocuments: readonly AssociationDocument[],
   storedDocuments: readonly StoredDocument[],
-  account: DocumentAccount | null,
+  account: Account | null,
 ): DocumentListItem[] {
   const itemsById = new Map<string, DocumentListItem>();
   for (const { document } of storedDocuments) {

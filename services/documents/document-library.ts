@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getAccountScopeName, type Account } from '@/domain/account';
 import { MAX_DOCUMENT_BYTES, type AssociationDocument } from '@/domain/documents/document';
 import {
   createStoredDocument,
   findStoredDocument,
-  getAccountKey,
   getOwnerKey,
-  type DocumentAccount,
   type StoredDocument,
 } from '@/domain/documents/stored-document';
 import type { ScopedStorage } from '@/services/scoped-storage';
@@ -14,8 +13,12 @@ import type { FileAdapter } from '@/types/document-adapters';
 import { logWarning } from '@/utils/logger';
 
 import type { PageTextSource } from './page-text-client';
-import { createTooLargeError, DownloadError, downloadPdf } from './pdf-download';
-import type { DownloadFailure } from './pdf-download';
+import {
+  createTooLargeError,
+  DownloadError,
+  downloadPdf,
+  type DownloadFailure,
+} from './pdf-download';
 import { SearchIndexFiles } from './search-index-files';
 import { getPdfFileName, StoredDocumentRepository } from './stored-document-repository';
 
@@ -25,12 +28,12 @@ export type DownloadState =
 
 /** Who downloads: a member, or a signed-out visitor if `account` is `null`. */
 export interface DocumentAccess {
-  account: DocumentAccount | null;
+  account: Account | null;
   backend: PageTextSource;
 }
 
-export function getDownloadKey(documentId: string, account: DocumentAccount | null): string {
-  return `${account ? getAccountKey(account) : 'visitor'}/${documentId}`;
+export function getDownloadKey(documentId: string, account: Account | null): string {
+  return `${account ? getAccountScopeName(account) : 'visitor'}/${documentId}`;
 }
 
 /** The documents on this phone, for all accounts. The app has one instance. */
@@ -67,12 +70,10 @@ export class DocumentLibrary {
     await this.repository.removeFilesIfUnreferenced(fileStem);
     if (controller.signal.aborted) return;
 
-    const stored = this.repository.getRecords().find((record) => record.fileStem === fileStem);
-    // Started first, so that no state in between shows the document as ready for offline use.
-    const textRequest = stored && this.searchIndexes.fetchIndex(stored, access.backend);
     this.controllers.delete(downloadKey);
     this.downloads.setState({ [downloadKey]: finalState });
-    await textRequest;
+    const stored = this.repository.getRecords().find((record) => record.fileStem === fileStem);
+    if (stored) await this.searchIndexes.fetchIndex(stored, access.backend);
   }
 
   /** Also dismisses a failure. */
@@ -82,14 +83,14 @@ export class DocumentLibrary {
     this.downloads.setState({ [downloadKey]: undefined });
   }
 
-  async removeDocument(stored: StoredDocument, account: DocumentAccount | null): Promise<void> {
+  async removeDocument(stored: StoredDocument, account: Account | null): Promise<void> {
     this.cancelDownload(getDownloadKey(stored.document.id, account));
     await this.repository.removeRecords(({ storageKey }) => storageKey === stored.storageKey);
   }
 
   /** Cancels the account's downloads and removes its non-public documents. */
-  async removeAccountData(account: DocumentAccount): Promise<void> {
-    const accountKey = getAccountKey(account);
+  async removeAccountData(account: Account): Promise<void> {
+    const accountKey = getAccountScopeName(account);
     for (const downloadKey of Object.keys(this.downloads.getState())) {
       if (downloadKey.startsWith(`${accountKey}/`)) this.cancelDownload(downloadKey);
     }
@@ -97,7 +98,7 @@ export class DocumentLibrary {
   }
 
   /** Follows the office when it makes a downloaded document public, or restricts it to members. */
-  async updateOwners(documents: AssociationDocument[], account: DocumentAccount): Promise<void> {
+  async updateOwners(documents: AssociationDocument[], account: Account): Promise<void> {
     for (const document of documents) {
       await this.repository.saveRecord((records) => {
         const stored = findStoredDocument(records, document.id, account);
@@ -125,7 +126,7 @@ export class DocumentLibrary {
 
   private async storePdf(
     document: AssociationDocument,
-    account: DocumentAccount | null,
+    account: Account | null,
     fileStem: string,
     signal: AbortSignal,
   ): Promise<void> {

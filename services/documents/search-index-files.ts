@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import { searchIndexSchema, type SearchIndex } from '@/domain/documents/search';
 import type { StoredDocument } from '@/domain/documents/stored-document';
 import type { FileAdapter } from '@/types/document-adapters';
@@ -11,7 +9,7 @@ import { getIndexFileName, type StoredDocumentRepository } from './stored-docume
 /** The search index that is stored beside each PDF. */
 export class SearchIndexFiles {
   /** The `fileStem` of each document whose text is being fetched. */
-  readonly store = createStore<{ fetchingStems: string[] }>(() => ({ fetchingStems: [] }));
+  private readonly fetchingStems = new Set<string>();
 
   constructor(
     private readonly repository: StoredDocumentRepository,
@@ -21,8 +19,8 @@ export class SearchIndexFiles {
   /** Fetches and stores the text, unless that is already under way. A failure leaves it pending. */
   async fetchIndex(stored: StoredDocument, backend: PageTextSource): Promise<void> {
     const { fileStem } = stored;
-    if (this.store.getState().fetchingStems.includes(fileStem)) return;
-    this.store.setState(({ fetchingStems }) => ({ fetchingStems: [...fetchingStems, fileStem] }));
+    if (this.fetchingStems.has(fileStem)) return;
+    this.fetchingStems.add(fileStem);
     try {
       const result = await fetchPageText(backend, stored.document);
       if (result.textStatus === 'ready') {
@@ -33,9 +31,7 @@ export class SearchIndexFiles {
     } catch (error) {
       logWarning(`Could not fetch the page text of document ${stored.document.id}.`, error);
     } finally {
-      this.store.setState(({ fetchingStems }) => ({
-        fetchingStems: fetchingStems.filter((other) => other !== fileStem),
-      }));
+      this.fetchingStems.delete(fileStem);
     }
   }
 

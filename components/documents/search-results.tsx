@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column } from '@/components/ui/layout';
+import { ListBody } from '@/components/ui/list-body';
+import { SPACING } from '@/constants/theme';
+import { findMatchingPages } from '@/domain/documents/search';
+import type { DocumentListItem } from '@/domain/documents/stored-document';
+import { useSearchIndexes } from '@/hooks/documents/use-search-indexes';
+
+import { EmptyResults } from './empty-results';
+import { SearchResultCard, type SearchResult } from './search-result-card';
+import { UnsearchableNotice } from './unsearchable-notice';
+
+interface SearchResultsProps {
+  items: DocumentListItem[];
+  query: string;
+  showsDocumentTitles: boolean;
+  onClear(): void;
+  onSelect(result: SearchResult): void;
+}
+
+export function SearchResults({
+  items,
+  query,
+  showsDocumentTitles,
+  onClear,
+  onSelect,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const searchable = useMemo(
+    () => items.flatMap(({ stored }) => (stored?.textStatus === 'ready' ? [stored] : [])),
+    [items],
+  );
+  const indexes = useSearchIndexes(searchable);
+  const results = useMemo(
+    () =>
+      searchable.flatMap(({ document }, position) =>
+        findMatchingPages(indexes[position] ?? [], query).map((match) => ({
+          ...match,
+          document,
+          query,
+        })),
+      ),
+    [searchable, indexes, query],
+  );
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  return (
+    <ListBody
+      ref={listRef}
+      data={results}
+      renderItem={({ item: result }) => (
+        <SearchResultCard
+          result={result}
+          showsDocumentTitle={showsDocumentTitles}
+          onPress={() => onSelect(result)}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          {items.map((item) => (
+            <UnsearchableNotice key={item.document.id} item={item} variant="banner" />
+          ))}
+          {results.length > 0 && (
+            <AppText variant="overline" color="muted" aria-live="polite">
+              {t('documents.search.pageCount', { count: results.length })}
+            </AppText>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyResults query={query} isLoading={indexes.includes(undefined)} onClear={onClear} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
