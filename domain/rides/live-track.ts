@@ -1,0 +1,98 @@
+import { SECOND_MS } from '@/domain/dates';
+import type { Coordinate, LocationFix } from '@/domain/location-fix';
+
+import {
+  countRoutePoints,
+  isJoinable,
+  MAX_MAP_POINT_COUNT,
+  simplifyRoute,
+  type Route,
+} from './route';
+import { isSampleDue, MAX_ACCURACY_M } from './sampling';
+import { RideStatistics, type RideTotals } from './statistics';
+import type { Step } from './step';
+
+const MAX_GOOD_ACCURACY_M = 15;
+const MAX_FIX_AGE_MS = 20 * SECOND_MS;
+
+/** `weak` fixes are recorded; `unusable` ones are not. `searching` means no recent fix. */
+export type GpsQuality = 'good' | 'weak' | 'unusable' | 'searching';
+
+export function getGpsQuality(lastFix: LocationFix | null, nowMs: number): GpsQuality {
+  if (!lastFix || nowMs - lastFix.timestampMs > MAX_FIX_AGE_MS) return 'searching';
+  const accuracyM = lastFix.accuracyM ?? 0;
+  if (accuracyM > MAX_ACCURACY_M) return 'unusable';
+  return accuracyM > MAX_GOOD_ACCURACY_M ? 'weak' : 'good';
+}
+
+/** The provisional totals and route of a running ride, at amortised constant cost for each fix. */
+export class LiveTrack {
+  private readonly statistics = new RideStatistics({
+    onMovingStep: (step) => this.extendRoute(step),
+  });
+  private route: Route = [];
+  private routeEnd: Coordinate | null = null;
+  private lastFix: LocationFix | null = null;
+  private lastSample: LocationFix | undefined;
+  private sampleCount = 0;
+
+  /** `fix` must be normalized. A late fix is ignored here, and counts when the ride stops. */
+  addFix(fix: LocationFix): void {
+    if (this.lastSample && this.lastFix && fix.timestampMs <= this.lastFix.timestampMs) return;
+    this.lastFix = fix;
+    if (isSampleDue(this.lastSample, fix)) this.addSample(fix);
+  }
+
+  endSegment(): void {
+    if (this.lastSample && this.lastFix && this.lastFix !== this.lastSample) {
+      this.addSample(this.lastFix);
+    }
+    this.statistics.endSegment();
+    this.lastSample = undefined;
+    this.routeEnd = null;
+  }
+
+  getTotals(): RideTotals {
+    return this.statistics.getTotals();
+  }
+
+  getSampleCount(): number {
+    return this.sampleCount;
+  }
+
+  /** Returns at most 1,000 points, of which the last is the current position. */
+  getRoute(): Route {
+    if (!this.lastFix || this.lastFix === this.routeEnd) return this.route;
+    return this.getExtendedRoute(this.lastFix);
+  }
+
+  private addSample(sample: LocationFix): void {
+    this.lastSample = sample;
+    this.sampleCount++;
+    this.statistics.addSample(sample);
+  }
+
+  private extendRoute({ from, to }: Step): void {
+    if (from !== this.routeEnd) this.route = this.getExtendedRoute(from);
+    this.route = appendToLastLine(this.route, to);
+    this.routeEnd = to;
+    // Halving leaves room for hundreds of samples, over which its cost is spread.
+    if (countRoutePoints(this.route) >= MAX_MAP_POINT_COUNT) {
+      this.route = simplifyRoute(this.route, MAX_MAP_POINT_COUNT / 2);
+    }
+  }
+
+  private getExtendedRoute(coordinate: Coordinate): Route {
+    return this.routeEnd && isJoinable(this.routeEnd, coordinate)
+      ? appendToLastLine(this.route, coordinate)
+      : [...this.route, [toCoordinate(coordinate)]];
+  }
+}
+
+function appendToLastLine(route: Route, coordinate: Coordinate): Route {
+  return [...route.slice(0, -1), (route.at(-1) ?? []).concat(toCoordinate(coordinate))];
+}
+
+function toCoordinate({ latitude, longitude }: Coordinate): Coordinate {
+  return { latitude, longitude };
+}
