@@ -56,5 +56,9 @@ export async function startEmulators(scope: ScriptScope, host = LOOPBACK_HOST): 
     logFileName: LOG_FILE_NAME,
     stopsOnEndOfInput: true,
   };
-  await startService(scope, command, () => readLog(LOG_FILE_NAME).includes(READY_MESSAGE));
+  const started = startService(scope, command, () =>
+    readLog(LOG_FILE_NAME).includes(READY_MESSAGE),
+  );
+  scope.addCleanup(() => console.log('\nStopping the Firebase emulators…'));
+  await started;
 }

@@ -89,11 +89,13 @@ export async function startService(
     (exitCode) => scope.abort(createExitError(command, exitCode)),
     scope.abort,
   );
+  const polling = new AbortController();
+  scope.addCleanup(() => polling.abort());
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (!(await isReady())) {
     if (Date.now() > deadlineMs) {
       throw new ScriptError(`${command.name} was not ready after ${START_TIMEOUT_MS} ms.`);
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(POLL_INTERVAL_MS, undefined, { signal: polling.signal });
   }
 }
