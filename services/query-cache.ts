@@ -65,9 +65,15 @@ export class QueryCache {
     return this.client.fetchQuery(this.getQueryOptions(resource));
   }
 
-  /** Reads from the server, whatever the cache entry's age. */
-  refetchData<Data>(resource: Resource<Data>): Promise<Data> {
-    return this.getFreshData({ ...resource, freshMs: 0 });
+  /** Like `getFreshData`, for the background: a failure shows only in the query's state. */
+  async prefetchData<Data>(resource: Resource<Data>): Promise<void> {
+    await this.restoreEntry(resource);
+    await this.client.prefetchQuery(this.getQueryOptions(resource));
+  }
+
+  /** Like `prefetchData`, whatever the cache entry's age. */
+  refreshData<Data>(resource: Resource<Data>): Promise<void> {
+    return this.prefetchData({ ...resource, freshMs: 0 });
   }
 
   /**

@@ -11,6 +11,12 @@ export class InvalidStoredValueError extends Error {
   }
 }
 
+export class StorageWriteError extends Error {
+  constructor(key: string, cause: unknown) {
+    super(`Could not write storage key "${key}": ${String(cause)}`, { cause });
+  }
+}
+
 /** JSON values under one key prefix. Every key starts with the storage format's version. */
 export class ScopedStorage {
   constructor(
@@ -33,8 +39,12 @@ export class ScopedStorage {
     }
   }
 
-  writeValue(key: string, value: unknown): Promise<void> {
-    return this.storage.setItem(this.prefix + key, JSON.stringify(value));
+  async writeValue(key: string, value: unknown): Promise<void> {
+    try {
+      await this.storage.setItem(this.prefix + key, JSON.stringify(value));
+    } catch (error) {
+      throw new StorageWriteError(this.prefix + key, error);
+    }
   }
 
   async removeValues(keys: readonly string[]): Promise<void> {

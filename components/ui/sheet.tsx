@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAppTheme } from '@/context/theme-context';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+
+const SLIDE_DURATION_MS = 220;
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** A modal bottom sheet, open while it is mounted. The scrim and Android's back button close it. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const surface = { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={() => onClose()} />
+        <Animated.View
+          entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, surface]}
+        >
+          <Row gap="md" justify="space-between" style={styles.header}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  dismissArea: { flexGrow: 1, minHeight: 2 * SPACING.xxl },
+  sheet: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  header: { padding: SPACING.lg, paddingLeft: SPACING.xl, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
+});

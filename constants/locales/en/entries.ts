@@ -1,0 +1,3 @@
+export const entries = {
+  title: 'My entries',
+};

@@ -1,0 +1,17 @@
+export const validation = {
+  invalid: 'Please check this entry.',
+  required: 'Please fill this in.',
+  textTooLong: 'Use at most 200 characters.',
+  notesTooLong: 'Notes can have at most 2,000 characters.',
+  emailRequired: 'Enter your e-mail address.',
+  emailFormat: 'Enter an e-mail address such as name@example.org.',
+  passwordRequired: 'Enter your password.',
+  passwordTooShort: 'Use at least 8 characters.',
+  zipFormat: 'A zip code has 5 digits.',
+  phoneFormat: 'Use only digits, spaces and “+”.',
+  memberNoRequired: 'Enter your member number.',
+  dateIncomplete: 'Enter the day, the month and the four-digit year.',
+  dateInvalid: 'This date doesn’t exist. Check the day and month.',
+  dateInFuture: 'This date is in the future.',
+  dateBeforeBirth: 'This date is before the horse was born.',
+};

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useAppServices } from '@/context/services-context';
+import type { SessionState } from '@/services/session';
+
+export function useSessionState(): SessionState {
+  return useStore(useAppServices().session.store);
+}
