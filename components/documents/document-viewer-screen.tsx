@@ -17,9 +17,9 @@ export function DocumentViewerScreen(): ReactNode {
   const goBack = useGoBack();
   const params = useLocalSearchParams<ViewerParams>();
   const list = useDocumentList();
-  const item = list.data?.find(
-    ({ document }) => document.id === params.id || document.kind === params.kind,
-  );
+  const item =
+    list.data?.find(({ document }) => document.id === params.id) ??
+    list.data?.find(({ document }) => document.kind === params.id);
 
   if (item) {
     return (

@@ -1,5 +1,5 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FreshnessLabel } from '@/components/ui/freshness-label';
@@ -9,7 +9,6 @@ import { useDataScope } from '@/context/data-scope-context';
 import { useDocumentList } from '@/hooks/documents/use-document-list';
 import { useDocumentRoutes } from '@/hooks/documents/use-document-routes';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { getDocumentListResource } from '@/services/documents/document-list-resource';
 
 import { DocumentList } from './document-list';
 
@@ -17,28 +16,25 @@ import { DocumentList } from './document-list';
 export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const scope = useDataScope();
+  const isMember = useDataScope().account !== null;
   const { searchRoute } = useDocumentRoutes();
   const list = useDocumentList();
   const isOnline = useIsOnline();
-  useFocusEffect(
-    useCallback(() => void scope.cache.refreshData(getDocumentListResource(scope)), [scope]),
-  );
 
   const totalCount = list.data?.length ?? 0;
   const storedCount = list.data?.filter(({ stored }) => stored).length ?? 0;
   const isUpToDate = isOnline && !list.error && totalCount > 0;
-  const Header = scope.account ? TabHeader : StackHeader;
+  const Header = isMember ? TabHeader : StackHeader;
 
   return (
     <Screen>
       <Header
-        title={t(scope.account ? 'documents.title' : 'documents.publicTitle')}
+        title={t(isMember ? 'documents.title' : 'documents.publicTitle')}
         subtitle={
           isUpToDate ? (
             t('documents.storedCount', { storedCount, totalCount })
           ) : (
-            <FreshnessLabel query={list} align={scope.account ? 'left' : 'center'} />
+            <FreshnessLabel query={list} align={isMember ? 'left' : 'center'} />
           )
         }
         actions={

@@ -48,7 +48,9 @@ export function SearchResults({
     [searchable, indexes, query],
   );
   const listRef = useRef<FlashListRef<SearchResult>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
     <ListBody

@@ -115,7 +115,7 @@ screenTest('public documents and the viewer', async ({ app, page, captureScreen 
   await expect(app.sheet.getByRole('link').first()).toBeVisible();
   await captureScreen('documents-viewer-search');
 
-  await page.goto('/public-document?id=patternbook');
+  await page.goto('/public-documents/patternbook');
   await expect(app.getText(t('documents.viewer.missingTitle'))).toBeVisible();
   await captureScreen('documents-viewer-missing');
 });

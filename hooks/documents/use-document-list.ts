@@ -1,11 +1,12 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDataScope } from '@/context/data-scope-context';
 import { useAppServices } from '@/context/services-context';
 import { createDocumentList, type DocumentListItem } from '@/domain/documents/stored-document';
 import { useCachedQuery, type CachedQuery } from '@/hooks/use-cached-query';
-import { getDocumentListResource } from '@/services/documents/document-list-resource';
+import { createDocumentListResource } from '@/services/documents/document-list-resource';
 import { logWarning } from '@/utils/logger';
 
 import { usePageTextSync } from './use-page-text-sync';
@@ -13,9 +14,8 @@ import { usePageTextSync } from './use-page-text-sync';
 /** Returns the published and the downloaded documents, and fetches page text that is missing. */
 export function useDocumentList(): CachedQuery<DocumentListItem[]> {
   const { documents: library } = useAppServices();
-  const scope = useDataScope();
-  const { account } = scope;
-  const query = useCachedQuery(getDocumentListResource(scope));
+  const { account, backend } = useDataScope();
+  const query = useCachedQuery(createDocumentListResource(backend, account ? 'member' : 'visitor'));
   const records = useStore(library.repository.store, (state) => state.records);
   const serverDocuments = query.data;
 
@@ -37,7 +37,9 @@ export function useDocumentList(): CachedQuery<DocumentListItem[]> {
   return { ...query, data: items };
 }
 
-/** Returns the number on the Documents tab's badge. */
-export function useDocumentUpdateCount(): number {
-  return useDocumentList().data?.filter(({ hasUpdate }) => hasUpdate).length ?? 0;
+/** Returns the label of the Documents tab's badge, or `undefined` if it has none. */
+export function useDocumentsBadgeLabel(): string | undefined {
+  const { t } = useTranslation();
+  const hasUpdate = useDocumentList().data?.some((item) => item.hasUpdate);
+  return hasUpdate ? t('documents.status.hasUpdate') : undefined;
 }

@@ -1,13 +1,11 @@
 import type { Href } from 'expo-router';
 
 import { useDataScope } from '@/context/data-scope-context';
-import type { DocumentKind } from '@/domain/documents/document';
 
 /** A type alias, because expo-router's params need an implicit index signature. */
 export type ViewerParams = {
-  id?: string;
-  /** Opens the newest document of this kind, in place of `id`. */
-  kind?: DocumentKind;
+  /** A document's id, or a `DocumentKind` for the newest document of that kind. */
+  id: string;
   page?: string;
   query?: string;
 };
@@ -21,12 +19,15 @@ interface DocumentRoutes {
 export function useDocumentRoutes(): DocumentRoutes {
   const isMember = useDataScope().account !== null;
   return {
-    searchRoute: isMember ? '/document-search' : '/public-document-search',
-    getViewerRoute: (params) => ({ pathname: isMember ? '/document' : '/public-document', params }),
+    searchRoute: isMember ? '/document/search' : '/public-documents/search',
+    getViewerRoute: (params) => ({
+      pathname: isMember ? '/document/[id]' : '/public-documents/[id]',
+      params,
+    }),
   };
 }
 
 /** Returns the route of the tournament conditions. The viewer downloads them if necessary. */
 export function useConditionsRoute(): Href {
-  return useDocumentRoutes().getViewerRoute({ kind: 'conditions' });
+  return useDocumentRoutes().getViewerRoute({ id: 'conditions' });
 }

@@ -84,7 +84,9 @@ function PageScroller({
   const width = size.width * scale;
   const height = width / aspectRatio;
   const getPageTop = (number: number): number => (number - 1) * (height + PAGE_GAP);
-  const goToPage = (number: number): void => scrollerRef.current?.scrollTo(0, getPageTop(number));
+  const goToPage = (number: number): void => {
+    scrollerRef.current?.scrollTo(0, getPageTop(number));
+  };
 
   useImperativeHandle(ref, () => ({ goToPage }));
   const restorePage = useEffectEvent(() => goToPage(pageNumber));

@@ -1,0 +1,1 @@
+export { DocumentViewerScreen as default } from '@/components/documents/document-viewer-screen';
