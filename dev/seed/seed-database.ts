@@ -5,12 +5,22 @@ import { seedBadges, seedMedals } from './awards';
 import { createCalendar } from './calendar';
 import { seedDogs } from './dogs';
 import { createEntries, seedEntries } from './entries';
-import { createLenaHorses, OTHER_HORSES, seedHorses } from './horses';
-import { seedMembers } from './members';
+import {
+  CHEYENNE,
+  createLenaHorses,
+  LITTLE_SAGE,
+  OTHER_HORSES,
+  seedHorses,
+  WHISKEY,
+} from './horses';
+import { LENA, seedMembers } from './members';
 import { seedRegions } from './regions';
+import { seedRides } from './rides';
 import { seedTournaments } from './tournaments';
 import { runWithoutTriggers } from './triggers';
 import { seedVaccinations } from './vaccinations';
+
+const RIDES_PER_SCALE = 200;
 
 export interface SeedOptions {
   /** Multiplies the tournaments, and Lena's horses, entries, achievements and rides. */
@@ -37,6 +47,7 @@ export async function seedDatabase({ scale = 1 }: SeedOptions = {}): Promise<voi
       seedTournaments(calendar.all),
       seedEntries(entries),
       seedAchievements(createAchievements(calendar.attended, entries)),
+      seedRides(LENA.id, [WHISKEY.id, LITTLE_SAGE.id, CHEYENNE.id], RIDES_PER_SCALE * scale),
     ]),
   );
 }
