@@ -1,11 +1,41 @@
+import pLimit, { type Limit } from 'p-limit';
+import { z } from 'zod';
+
 import type { EditOutcome } from '@/domain/edits';
+import { localRideSchema, type LocalRide } from '@/domain/rides/history';
 import type { RideEdit } from '@/domain/rides/ride-edits';
 import type { AccountScope } from '@/services/data-scope';
+import { StoredCollection } from '@/services/stored-collection';
+import { StoredValue } from '@/services/stored-value';
+
+import { RideEditSender } from './ride-edit-sender';
+import { TrackStore } from './track-store';
+
+const rideSettingsSchema = z.object({
+  /** The latest choice: `null` is "no horse", and it is missing before the first choice. */
+  horseId: z.string().nullable().optional(),
+  hasSeenBackgroundExplanation: z.boolean().optional(),
+});
+export type RideSettings = z.infer<typeof rideSettingsSchema>;
 
 export interface RideServices {
+  localRides: StoredCollection<LocalRide>;
+  tracks: TrackStore;
+  settings: StoredValue<RideSettings>;
+  /** Keeps two callers from queueing the same upload. */
+  serializeQueueing: Limit;
   sendEdit(edit: RideEdit): Promise<EditOutcome>;
 }
 
-export function createRideServices(_scope: AccountScope): RideServices {
-  return { sendEdit: (edit) => Promise.reject(new Error(`No sender for ${edit.kind}.`)) };
+export function createRideServices(scope: AccountScope): RideServices {
+  const localRides = new StoredCollection(scope.storage.createScope('localRides'), localRideSchema);
+  const tracks = new TrackStore(scope);
+  const sender = new RideEditSender(scope, localRides, tracks);
+  return {
+    localRides,
+    tracks,
+    settings: new StoredValue(scope.storage, 'rideSettings', rideSettingsSchema, {}),
+    serializeQueueing: pLimit(1),
+    sendEdit: (edit) => sender.sendEdit(edit),
+  };
 }

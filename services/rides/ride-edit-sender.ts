@@ -1,0 +1,120 @@
+import { doc, runTransaction } from 'firebase/firestore/lite';
+
+import type { EditOutcome } from '@/domain/edits';
+import type { LocalRide } from '@/domain/rides/history';
+import {
+  deleteRideResultSchema,
+  rideRefusalSchema,
+  rideSchema,
+  syncRideResultSchema,
+  type SyncRideInput,
+} from '@/domain/rides/ride';
+import {
+  getRideReference,
+  type RideEdit,
+  type RideNotesEdit,
+  type RideReference,
+} from '@/domain/rides/ride-edits';
+import type { EncodedTrack } from '@/domain/rides/track-encoding';
+import { parseSnapshot } from '@/services/backend-client';
+import type { AccountScope } from '@/services/data-scope';
+import { RemoteError } from '@/services/remote-error';
+import type { StoredCollection } from '@/services/stored-collection';
+import { logWarning } from '@/utils/logger';
+
+import { cacheRide, refreshRideTotals, removeCachedRide } from './ride-cache';
+import type { TrackStore } from './track-store';
+
+/** Sends ride edits. Each can be repeated after a kill between any two of its writes. */
+export class RideEditSender {
+  constructor(
+    private readonly scope: AccountScope,
+    private readonly localRides: StoredCollection<LocalRide>,
+    private readonly tracks: TrackStore,
+  ) {}
+
+  async sendEdit(edit: RideEdit): Promise<EditOutcome> {
+    if (edit.kind === 'rideNotes') return this.sendNotes(edit);
+    await (edit.kind === 'rideUpload' ? this.sendUpload(edit) : this.sendDeletion(edit));
+    return 'applied';
+  }
+
+  private async sendUpload({ rideId }: RideReference): Promise<void> {
+    // An unreadable ride keeps its track, and is queued again once it can be read.
+    if ((await this.localRides.getState()).unreadableIds.includes(rideId)) return;
+    const localRide = await this.localRides.getItem(rideId);
+    if (localRide) {
+      await this.uploadRide(localRide).catch((error: unknown) => this.keepRide(localRide, error));
+      await this.localRides.removeItem(rideId);
+    }
+    await this.tracks.removeLocalTrack(rideId);
+  }
+
+  private async uploadRide({ id: rideId, horseId, notes }: LocalRide): Promise<void> {
+    const { scope } = this;
+    const track = await this.requireLocalTrack(rideId);
+    const input: SyncRideInput = { rideId, horseId, notes, track };
+    const { ride } = await scope.backend.callFunction('syncRide', input, syncRideResultSchema);
+    await this.tracks.cacheTrack(getRideReference(ride), track);
+    await cacheRide(scope, ride);
+    await refreshRideTotals(scope, ride.startedAt);
+  }
+
+  /** Stores the reason of a refusal with `ride`, and rethrows `error` for the edit queue. */
+  private async keepRide(ride: LocalRide, error: unknown): Promise<never> {
+    if (error instanceof RemoteError && error.kind === 'refused') {
+      const refusal = rideRefusalSchema.safeParse(error.details).data?.reason ?? 'other';
+      await this.localRides.putItem({ ...ride, refusal });
+    }
+    throw error;
+  }
+
+  /** An unreadable track counts as a refusal, because it would block every later edit. */
+  private async requireLocalTrack(rideId: string): Promise<EncodedTrack> {
+    const track = await this.tracks
+      .readLocalTrack(rideId)
+      .catch((error: unknown) => logWarning(`Could not read the track of ride ${rideId}.`, error));
+    if (track) return track;
+    const message = `Ride ${rideId} has no readable track.`;
+    throw new RemoteError('invalid-argument', message, { reason: 'invalidTrack' });
+  }
+
+  private async sendNotes(edit: RideNotesEdit): Promise<EditOutcome> {
+    // The upload was ahead in the queue, so a ride that is still local has been refused.
+    const localRide = await this.localRides.getItem(edit.rideId);
+    if (localRide) {
+      await this.localRides.putItem({ ...localRide, notes: edit.after });
+      return 'applied';
+    }
+    const ride = await this.scope.backend.runRequest((firestore) =>
+      runTransaction(firestore, async (transaction) => {
+        const reference = doc(firestore, `rides/${edit.rideId}`);
+        const stored = parseSnapshot(await transaction.get(reference), rideSchema);
+        if (stored?.notes !== edit.before) return stored;
+        transaction.update(reference, { notes: edit.after });
+        return { ...stored, notes: edit.after };
+      }),
+    );
+    await (ride ? cacheRide(this.scope, ride) : removeCachedRide(this.scope, edit));
+    return ride?.notes === edit.after ? 'applied' : 'conflict';
+  }
+
+  private async sendDeletion(reference: RideReference): Promise<void> {
+    const { rideId } = reference;
+    if (await this.localRides.getItem(rideId)) {
+      await this.tracks.removeLocalTrack(rideId);
+      await this.localRides.removeItem(rideId);
+      return;
+    }
+    const { scope } = this;
+    const result = await scope.backend.callFunction(
+      'deleteRide',
+      { rideId },
+      deleteRideResultSchema,
+    );
+    for (const ride of result.updatedRides) await cacheRide(scope, ride);
+    await removeCachedRide(scope, reference);
+    await this.tracks.removeCachedTrack(reference);
+    await refreshRideTotals(scope, reference.startedAt);
+  }
+}
