@@ -33,3 +33,28 @@ export const recordEditSchema = z.discriminatedUnion('kind', [
   vaccinationEditSchema,
 ]);
 export type RecordEdit = z.infer<typeof recordEditSchema>;
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
+export type HorseNotesEdit = z.infer<typeof horseNotesEditSchema>;
+export type VaccinationEdit = z.infer<typeof vaccinationEditSchema>;
+
+/** Returns the fields of `after` whose values differ in `before`. */
+export function getChangedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): Partial<Fields> {
+  const changedFields: Partial<Fields> = {};
+  for (const name in after) {
+    const isChanged = JSON.stringify(before[name]) !== JSON.stringify(after[name]);
+    if (isChanged) changedFields[name] = after[name];
+  }
+  return changedFields;
+}
+
+/** Compares two records of one schema. `null` is a record that does not exist. */
+export function areRecordsEqual<Fields extends object>(
+  left: Fields | null,
+  right: Fields | null,
+): boolean {
+  if (left === null || right === null) return left === right;
+  return Object.keys(getChangedFields(left, right)).length === 0;
+}

@@ -3,4 +3,5 @@ import type { TranslationOf } from '@/types/messages';
 
 export const sync: TranslationOf<typeof english> = {
   title: 'Synchronisierung',
+  pending: 'Noch nicht übertragen',
 };

@@ -1,3 +1,4 @@
 export const sync = {
   title: 'Sync status',
+  pending: 'Waiting to sync',
 };

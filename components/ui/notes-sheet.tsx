@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/context/services-context';
+import { MAX_NOTES_LENGTH } from '@/domain/limits';
+import { notesFormSchema } from '@/domain/vaccination-form';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import { Banner } from './banner';
+import { Button } from './button';
+import { FormField } from './form-field';
+import { FormSheet } from './form-sheet';
+
+interface NotesSheetProps {
+  title: string;
+  /** A newer value replaces the field's text only until the member has typed. */
+  notes: string | null;
+  placeholder?: string;
+  /** Called only for a change. The sheet closes when it resolves, and stays when it rejects. */
+  onSave(notes: string | null): Promise<unknown>;
+  onClose(): void;
+}
+
+export function NotesSheet({
+  title,
+  notes,
+  placeholder,
+  onSave,
+  onClose,
+}: NotesSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const { formatNumber } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(notesFormSchema),
+    mode: 'onChange',
+    values: { notes: notes ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty } = useFormState({ control });
+  const text = useWatch({ control, name: 'notes' });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async (newNotes: string | null) => {
+      if (newNotes !== notes) await onSave(newNotes);
+    },
+    onSuccess: () => {
+      device.playHaptic('success');
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={title} hasChanges={isDirty} onClose={onClose}>
+      <FormField
+        control={control}
+        name="notes"
+        label={t('animals.notes.title')}
+        placeholder={placeholder}
+        hint={`${formatNumber(text.length)} / ${formatNumber(MAX_NOTES_LENGTH)}`}
+        multiline
+        autoFocus
+      />
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <Button
+        label={t('common.save')}
+        isBusy={isPending}
+        onPress={() => void handleSubmit((values) => mutate(values.notes))()}
+      />
+    </FormSheet>
+  );
+}
