@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createServer, type ListenOptions } from 'node:net';
 
+import { findChromium } from '@/dev/chromium';
 import { LOOPBACK_HOST, PORTS } from '@/dev/emulators';
 import firebaseJson from '@/firebase.json';
 
@@ -37,6 +38,13 @@ export const EMULATOR_PROGRAMS: Program[] = [
     installHint: 'Install it with "npm install --global firebase-tools".',
   },
 ];
+
+export const CHROMIUM_PROGRAM: Program = {
+  name: 'Chromium',
+  executable: findChromium() ?? 'chromium',
+  versionArgument: '--version',
+  installHint: 'Install it, or set CHROMIUM_PATH to its executable.',
+};
 
 export const EMULATOR_PORTS: ServerPort[] = [
   { port: PORTS.auth, serverName: 'the Auth emulator' },

@@ -4,7 +4,13 @@ import { clearFirestore } from '@/dev/seed/clear-firestore';
 
 import { startEmulators } from './emulator-suite';
 import { getPackageBinary } from './paths';
-import { APP_PORTS, checkPrerequisites, EMULATOR_PORTS, EMULATOR_PROGRAMS } from './prerequisites';
+import {
+  APP_PORTS,
+  checkPrerequisites,
+  CHROMIUM_PROGRAM,
+  EMULATOR_PORTS,
+  EMULATOR_PROGRAMS,
+} from './prerequisites';
 import { exportPreview, servePreview } from './preview';
 import { runProcess } from './processes';
 import { runScript, ScriptError, type ScriptScope } from './run-script';
@@ -45,8 +51,11 @@ const RUNNERS: Record<TestLevel, (scope: ScriptScope) => Promise<number>> = {
 async function runTests(scope: ScriptScope): Promise<void> {
   const levels = parseTestLevels(process.argv.slice(2));
   if (levels.some((level) => level !== 'unit')) {
-    const ports = levels.includes('e2e') ? [...EMULATOR_PORTS, ...APP_PORTS] : EMULATOR_PORTS;
-    await checkPrerequisites({ programs: EMULATOR_PROGRAMS, ports });
+    const usesBrowser = levels.includes('e2e');
+    await checkPrerequisites({
+      programs: usesBrowser ? [...EMULATOR_PROGRAMS, CHROMIUM_PROGRAM] : EMULATOR_PROGRAMS,
+      ports: usesBrowser ? [...EMULATOR_PORTS, ...APP_PORTS] : EMULATOR_PORTS,
+    });
     await startEmulators(scope);
   }
 
