@@ -7,7 +7,8 @@ const nodeProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
 
-function createPlatformProject(displayName, preset) {
+// `watchPlugins` is a global option, which a project may not set.
+function createPlatformProject(displayName, { watchPlugins, ...preset }) {
   return {
     ...preset,
     displayName,

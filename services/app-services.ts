@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getAccountScopeName, type Account } from '@/domain/account';
 import type { Adapters } from '@/types/adapters';
+import { logWarning } from '@/utils/logger';
 
 import { BackendClient } from './backend-client';
 import type { DataScope } from './data-scope';
@@ -9,6 +10,7 @@ import { DocumentLibrary } from './documents/document-library';
 import { createMemberServices, type MemberServices } from './member-services';
 import { createPreferences, type Preferences } from './preferences';
 import { QueryCache } from './query-cache';
+import { RideRecorder } from './rides/ride-recorder';
 import { ScopedStorage } from './scoped-storage';
 import { getLinkedAccount, Session } from './session';
 import type { StoredValue } from './stored-value';
@@ -24,15 +26,17 @@ export interface AppServices {
   connectivity: StoreApi<{ isOnline: boolean }>;
   publicScope: DataScope;
   documents: DocumentLibrary;
+  recorder: RideRecorder;
   /** `null` while no member is signed in. */
   memberServices: StoreApi<MemberServices | null>;
 }
 
 export function createAppServices(adapters: Adapters): AppServices {
-  const { firebase } = adapters;
+  const { firebase, location, clock, device } = adapters;
   const storage = new ScopedStorage(adapters.storage);
   const session = new Session({ firebase, storage, clearServerCopies });
   const documents = new DocumentLibrary({ storage, files: adapters.files });
+  const recorder = new RideRecorder({ storage, location, clock, createUuid: device.createUuid });
   const memberServices = createStore<MemberServices | null>(() => null);
   const connectivity = createStore<{ isOnline: boolean }>(() => ({ isOnline: true }));
 
@@ -51,11 +55,14 @@ export function createAppServices(adapters: Adapters): AppServices {
       cache: new QueryCache(accountStorage.createScope(CACHE_SCOPE_NAME)),
       refreshLink: () => session.refreshLink(),
     };
-    return createMemberServices(scope, adapters.clock);
+    return createMemberServices(scope, clock);
   }
 
   session.store.subscribe(({ login }) => {
     const account = getLinkedAccount(login);
+    recorder
+      .setAccount(account)
+      .catch((error: unknown) => logWarning('Could not load the recording.', error));
     const current = memberServices.getState();
     const isSameAccount =
       account?.uid === current?.account.uid && account?.memberId === current?.account.memberId;
@@ -77,6 +84,7 @@ export function createAppServices(adapters: Adapters): AppServices {
       cache: new QueryCache(storage.createScope('public').createScope(CACHE_SCOPE_NAME)),
     },
     documents,
+    recorder,
     memberServices,
   };
 }
