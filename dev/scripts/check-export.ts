@@ -5,6 +5,8 @@ import { parseEnv } from 'node:util';
 
 import { z } from 'zod';
 
+import easJson from '@/eas.json';
+
 import { createExpoCommand } from './expo';
 import { findExportViolations, type ExportContents } from './export-rules';
 import { ROOT_DIRECTORY } from './paths';
@@ -45,8 +47,13 @@ async function exportApp(
     createExpoCommand({
       name: 'The production export',
       args: ['export', ...platformFlags, `--output-dir=${outputDirectory}`, ...flags],
-      // Metro caches in TMPDIR. A separate one keeps the inlined placeholders out of real builds.
-      env: { ...createPlaceholderVariables(), EXPO_NO_DOTENV: '1', TMPDIR: workDirectory },
+      env: {
+        ...createPlaceholderVariables(),
+        ...easJson.build.production.env,
+        EXPO_NO_DOTENV: '1',
+        // Metro caches in TMPDIR. A separate one keeps the inlined placeholders out of real builds.
+        TMPDIR: workDirectory,
+      },
       logFileName: 'export.log',
     }),
   );
