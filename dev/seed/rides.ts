@@ -38,7 +38,7 @@ interface SeedRide {
 }
 
 /** Returns `rideCount` rides without overlaps, over the two years before `nowMs`. */
-export function createRides(
+export function createSeedRides(
   memberId: string,
   horseIds: readonly string[],
   rideCount: number,
@@ -68,7 +68,7 @@ export async function seedRides(
   horseIds: readonly string[],
   rideCount: number,
 ): Promise<void> {
-  const seedRecords = createRides(memberId, horseIds, rideCount, Date.now());
+  const seedRecords = createSeedRides(memberId, horseIds, rideCount, Date.now());
   const rides = seedRecords.map(({ ride }) => ({
     ...ride,
     startedAt: Timestamp.fromMillis(ride.startedAt),

@@ -31,6 +31,8 @@ export class LiveTrack {
     onMovingStep: (step) => this.extendRoute(step),
   });
   private route: Route = [];
+  /** `route` plus the latest sample, while the filters still buffer it. */
+  private provisionalRoute: Route | null = null;
   private routeEnd: Coordinate | null = null;
   private lastFix: LocationFix | null = null;
   private lastSample: LocationFix | undefined;
@@ -48,6 +50,8 @@ export class LiveTrack {
       this.addSample(this.lastFix);
     }
     this.statistics.endSegment();
+    // A ride that has not moved yet keeps its position on the map.
+    if (this.route.length === 0) this.route = this.getRoute();
     this.lastSample = undefined;
     this.routeEnd = null;
   }
@@ -60,15 +64,17 @@ export class LiveTrack {
     return this.sampleCount;
   }
 
-  /** Returns at most 1,000 points, of which the last is the current position. */
+  /** Returns at most 1,000 points, up to the latest sample. It changes only with a sample. */
   getRoute(): Route {
-    if (!this.lastFix || this.lastFix === this.routeEnd) return this.route;
-    return this.getExtendedRoute(this.lastFix);
+    if (!this.lastSample || this.lastSample === this.routeEnd) return this.route;
+    this.provisionalRoute ??= this.getExtendedRoute(this.lastSample);
+    return this.provisionalRoute;
   }
 
   private addSample(sample: LocationFix): void {
     this.lastSample = sample;
     this.sampleCount++;
+    this.provisionalRoute = null;
     this.statistics.addSample(sample);
   }
 

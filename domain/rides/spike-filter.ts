@@ -4,6 +4,7 @@ import {
   createStep,
   MAX_CRUISING_SPEED_MPS,
   MAX_GAP_SECONDS,
+  MAX_HORSE_SPEED_MPS,
   type Step,
   type StepListener,
 } from './step';
@@ -11,13 +12,14 @@ import {
 /** A step is abrupt if it is longer than these allow, given the speed of a neighbouring step. */
 const SPEED_FACTOR = 2;
 const SPEED_MARGIN_MPS = 2;
-const POSITION_MARGIN_M = 15;
+const MIN_MARGIN_M = 15;
+const MAX_MARGIN_M = 45;
 
 const MAX_SPIKE_SAMPLE_COUNT = 12;
 
 function isAbrupt(step: Step, neighbourSpeedMps: number): boolean {
-  const maxSpeedMps = SPEED_FACTOR * neighbourSpeedMps + SPEED_MARGIN_MPS;
-  return step.distanceM > maxSpeedMps * step.seconds + POSITION_MARGIN_M;
+  const marginM = Math.min(MIN_MARGIN_M + SPEED_MARGIN_MPS * step.seconds, MAX_MARGIN_M);
+  return step.distanceM > SPEED_FACTOR * neighbourSpeedMps * step.seconds + marginM;
 }
 
 /**
@@ -66,8 +68,16 @@ export class SpikeFilter {
     const lastBuffered = this.buffer.at(-1);
     if (!lastBuffered) return true;
     const returnStep = createStep(lastBuffered, step.to);
-    const isCloserThanBefore = step.distanceM < createStep(step.from, lastBuffered).distanceM;
-    return isAbrupt(returnStep, speedMps) && isCloserThanBefore;
+    return isAbrupt(returnStep, speedMps) && this.isSpike(step.from, returnStep);
+  }
+
+  /** A horse that turns back takes many steps for the way, whereas a spike returns in one. */
+  private isSpike(lastSample: LocationFix, returnStep: Step): boolean {
+    const offsets = this.buffer.map((sample) => createStep(lastSample, sample));
+    return (
+      offsets.every(({ distanceM }) => distanceM <= 2 * returnStep.distanceM) ||
+      offsets.some(({ speedMps }) => speedMps > MAX_HORSE_SPEED_MPS)
+    );
   }
 
   private releaseBuffer(lastSample: LocationFix): void {
@@ -75,10 +85,11 @@ export class SpikeFilter {
     if (!first) return;
     this.buffer = [];
     const step = createStep(lastSample, first);
-    const nextSpeedMps = rest[0] ? createStep(first, rest[0]).speedMps : 0;
-    // A horse can lope through a signal gap, but a segment's first sample has nothing to confirm it.
-    const isPlausible = this.lastSpeedMps !== null && step.speedMps <= MAX_CRUISING_SPEED_MPS;
-    if (isPlausible || !isAbrupt(step, nextSpeedMps)) this.acceptStep(step);
+    const nextStep = rest[0] ? createStep(first, rest[0]) : null;
+    // A horse can lope through a signal gap. A segment's first sample, however, is often wrong.
+    const isFirstOfSeveral = this.lastSpeedMps === null && nextStep !== null;
+    const isPlausible = !isFirstOfSeveral && step.speedMps <= MAX_CRUISING_SPEED_MPS;
+    if (isPlausible || !isAbrupt(step, nextStep?.speedMps ?? 0)) this.acceptStep(step);
     else this.lastSample = first;
     rest.forEach((sample) => this.push(sample));
   }

@@ -11,6 +11,8 @@ export const MAX_GAP_SECONDS = 300;
 /** A brisk lope. A horse is faster only briefly, and a vehicle most of the time. */
 export const MAX_CRUISING_SPEED_MPS = 8;
 
+export const MAX_HORSE_SPEED_MPS = 20;
+
 /** The straight line between two samples. */
 export interface Step {
   from: LocationFix;

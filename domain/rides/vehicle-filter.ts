@@ -1,14 +1,18 @@
 import { SECOND_MS } from '@/domain/dates';
 
-import { MAX_CRUISING_SPEED_MPS, MAX_GAP_SECONDS, type Step, type StepListener } from './step';
+import {
+  MAX_CRUISING_SPEED_MPS,
+  MAX_GAP_SECONDS,
+  MAX_HORSE_SPEED_MPS,
+  type Step,
+  type StepListener,
+} from './step';
 
 const MIN_VEHICLE_SPEED_MPS = 45 / 3.6;
 const MIN_VEHICLE_SECONDS = 60;
 
 /** Position noise lifts single steps of a gallop above the vehicle speed, but not a run of them. */
 const MIN_VEHICLE_RUN_SECONDS = 5;
-
-const MAX_HORSE_SPEED_MPS = 20;
 
 /** Moving time at cruising speed or less that ends a gallop, and that ends a drive. */
 const GALLOP_END_SECONDS = 60;

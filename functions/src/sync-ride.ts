@@ -1,6 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { horseSchema } from '@/domain/animals';
+import { isOwnerOrRider } from '@/domain/entry-rules';
 import {
   buildRide,
   getTrackPath,
@@ -63,7 +64,7 @@ async function assertHorseAccess(
   memberId: string,
 ): Promise<void> {
   const horse = parseRecord(await transaction.get(firestore.doc(`horses/${horseId}`)), horseSchema);
-  if (horse?.ownerMemberId === memberId || horse?.riderMemberIds.includes(memberId)) return;
+  if (horse && isOwnerOrRider(horse, memberId)) return;
   const message = `horseId: the member neither owns nor rides ${horseId}.`;
   throw createRideRefusal('failed-precondition', 'horseNotAllowed', message);
 }

@@ -24,7 +24,7 @@ export type RecorderState = RecorderPhase & {
 
 /** Changes with every batch of fixes. The totals are provisional. */
 export interface LiveRideState extends RideTotals {
-  /** At most 1,000 points; the last one is the current position. */
+  /** At most 1,000 points; the last one is the latest sample. */
   route: Route;
   /** The latest fix, even if it was too inaccurate to record; see `getGpsQuality`. */
   lastFix: LocationFix | null;

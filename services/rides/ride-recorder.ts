@@ -65,7 +65,7 @@ export class RideRecorder {
     }
     this.signedInOwner = owner;
     return this.run(async () => {
-      if (owner === this.loadedOwner) return;
+      if (owner === this.loadedOwner && this.session) return;
       if (this.getPhase() === 'recording') this.session?.pause(this.getNow());
       await this.flushSession();
       await this.loadSession(owner);
@@ -140,6 +140,14 @@ export class RideRecorder {
   /** Retries the write that `hasStorageError` reports. */
   retryStorage(): Promise<void> {
     return this.run(() => this.flushSession());
+  }
+
+  /** Removes what `hasUnreadableData` reports, once the member has agreed. Applies when idle. */
+  discardUnreadableData(): Promise<void> {
+    return this.runInPhases(['idle'], async () => {
+      if (this.loadedOwner) await this.getStorage(this.loadedOwner).removeAll();
+      this.problems = NO_PROBLEMS;
+    });
   }
 
   /** Removes the recordings of a deleted account, unreadable ones included. */
