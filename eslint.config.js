@@ -30,6 +30,10 @@ function restrictImports([directory, allowedDirectories]) {
       message: `${directory}/ may import only: ${allowedDirectories.join(', ') || 'itself'}.`,
     },
     { group: ['../*'], message: 'Import other directories through "@/".' },
+    {
+      group: ['react-native-reanimated', 'react-native-gesture-handler'],
+      message: 'Either import adds Reanimated, 1.3 MB of bytecode, and exceeds the export limit.',
+    },
   ];
   if (['services', 'domain', 'functions'].includes(directory)) {
     patterns.push({

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { DataScopeProvider } from '@/context/data-scope-context';
@@ -24,11 +22,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <AppServicesContext value={services}>
       <PreferredLocaleProvider>
         <PreferredThemeProvider>
-          <DataScopeProvider scope={services.publicScope}>
-            <GestureHandlerRootView>
-              <KeyboardProvider>{children}</KeyboardProvider>
-            </GestureHandlerRootView>
-          </DataScopeProvider>
+          <DataScopeProvider scope={services.publicScope}>{children}</DataScopeProvider>
         </PreferredThemeProvider>
       </PreferredLocaleProvider>
     </AppServicesContext>

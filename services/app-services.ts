@@ -9,13 +9,11 @@ import type { DataScope } from './data-scope';
 import { DocumentLibrary } from './documents/document-library';
 import { createMemberServices, type MemberServices } from './member-services';
 import { createPreferences, type Preferences } from './preferences';
-import { QueryCache } from './query-cache';
+import { CACHE_SCOPE_NAME, QueryCache } from './query-cache';
 import { RideRecorder } from './rides/ride-recorder';
 import { ScopedStorage } from './scoped-storage';
 import { getLinkedAccount, Session } from './session';
 import type { StoredValue } from './stored-value';
-
-const CACHE_SCOPE_NAME = 'cache';
 
 /** The services that live as long as the process. They run with no view mounted, too. */
 export interface AppServices {

@@ -37,6 +37,7 @@ export function createMemberServices(scope: AccountScope, clock: Clock): MemberS
     followedTournamentIds: new StoredValue(storage, 'followedTournaments', z.array(z.string()), []),
     close() {
       editQueue.close();
+      rides.tracks.close();
       cache.close();
     },
   };

@@ -6,6 +6,9 @@ import { logWarning } from '@/utils/logger';
 
 import type { ScopedStorage } from './scoped-storage';
 
+/** The storage scope for copies of server data, which signing out clears. */
+export const CACHE_SCOPE_NAME = 'cache';
+
 const DEFAULT_FRESH_MS = 15 * MINUTE_MS;
 
 /** Server data that is cached on the phone under `key`. */

@@ -8,6 +8,7 @@ import { FloatingTabBar, type TabItem } from '@/components/ui/floating-tab-bar';
 import { Column } from '@/components/ui/layout';
 import { SCREEN_MARGIN, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { BottomOverlayContext } from '@/context/bottom-overlay-context';
+import { useDocumentsBadgeLabel } from '@/hooks/documents/use-document-list';
 import { useRefreshEssentials } from '@/hooks/use-refresh-essentials';
 
 const TABS = [
@@ -29,12 +30,14 @@ interface TabOverlayProps extends BottomTabBarProps {
 
 function TabOverlay({ state, navigation, insets, onHeightChange }: TabOverlayProps): ReactNode {
   const { t } = useTranslation();
+  const documentsBadgeLabel = useDocumentsBadgeLabel();
   const selectedName = state.routes[state.index]?.name;
   const tabs = TABS.map(({ name, titleKey, icon, selectedIcon }): TabItem => ({
     key: name,
     label: t(titleKey),
     icon: name === selectedName ? selectedIcon : icon,
     isSelected: name === selectedName,
+    badgeLabel: name === 'documents' ? documentsBadgeLabel : undefined,
     onPress: () => navigation.navigate(name),
   }));
 

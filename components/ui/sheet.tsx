@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -11,8 +16,7 @@ import { useAppTheme } from '@/context/theme-context';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
-
-const SLIDE_DURATION_MS = 220;
+import { useSlideIn } from './use-slide-in';
 
 export interface SheetProps {
   title: string;
@@ -25,6 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const translateY = useSlideIn();
   const surface = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
@@ -41,9 +46,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       >
         <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={() => onClose()} />
         <Animated.View
-          entering={SlideInDown.duration(SLIDE_DURATION_MS)}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, surface]}
+          style={[styles.sheet, surface, { transform: [{ translateY }] }]}
         >
           <Row gap="md" justify="space-between" style={styles.header}>
             <AppText variant="heading" role="heading">

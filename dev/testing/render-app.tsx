@@ -1,6 +1,6 @@
-import { cleanup } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
-import type { ReactNode } from 'react';
+import { cleanup, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app-providers';
 import { createAppServices, type AppServices } from '@/services/app-services';
@@ -44,12 +44,11 @@ export async function renderApp({
   await new Promise((resolve) => setImmediate(resolve));
   if (account) await services.session.signIn(account);
 
-  function Providers({ children }: { children: ReactNode }): ReactNode {
-    return <AppProviders services={services}>{children}</AppProviders>;
-  }
-  renderRouter('./app', { initialUrl: path, wrapper: Providers });
-  // renderRouter installs fake timers, under which no request would complete.
-  jest.runOnlyPendingTimers();
-  jest.useRealTimers();
+  // `renderRouter` would install fake timers, under which no request completes.
+  render(
+    <AppProviders services={services}>
+      <ExpoRoot context={getMockContext('./app')} location={path} />
+    </AppProviders>,
+  );
   return { adapters, services };
 }

@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { configure } from '@testing-library/react-native';
 
 declare const nodeFetchGlobals: object;
@@ -8,9 +6,6 @@ declare const nodeFetchGlobals: object;
 Object.assign(globalThis, nodeFetchGlobals);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
 
 // Jest has no layout engine. FlashList's own jestSetup.js mocks the same measurements, but it also
 // replaces FlashList with an export that version 2.0.2 no longer has.
@@ -20,5 +15,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2_000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 configure({ asyncUtilTimeout: 20_000 });
