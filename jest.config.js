@@ -22,6 +22,8 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The Firebase SDKs keep their connections and timers open.
+  forceExit: true,
   projects: [
     {
       ...nodeProject,

@@ -4,12 +4,14 @@ import { getAccountScopeName, type Account } from '@/domain/account';
 import type { Adapters } from '@/types/adapters';
 import { logWarning } from '@/utils/logger';
 
+import { removeLoginData } from './account/login-data';
 import { BackendClient } from './backend-client';
 import type { DataScope } from './data-scope';
 import { DocumentLibrary } from './documents/document-library';
 import { createMemberServices, type MemberServices } from './member-services';
 import { createPreferences, type Preferences } from './preferences';
 import { CACHE_SCOPE_NAME, QueryCache } from './query-cache';
+import { ReminderScheduler } from './reminders/reminder-scheduler';
 import { RideRecorder } from './rides/ride-recorder';
 import { ScopedStorage } from './scoped-storage';
 import { getLinkedAccount, Session } from './session';
@@ -25,6 +27,7 @@ export interface AppServices {
   publicScope: DataScope;
   documents: DocumentLibrary;
   recorder: RideRecorder;
+  reminders: ReminderScheduler;
   /** `null` while no member is signed in. */
   memberServices: StoreApi<MemberServices | null>;
 }
@@ -32,9 +35,10 @@ export interface AppServices {
 export function createAppServices(adapters: Adapters): AppServices {
   const { firebase, location, clock, device } = adapters;
   const storage = new ScopedStorage(adapters.storage);
-  const session = new Session({ firebase, storage, clearServerCopies });
+  const session = new Session({ firebase, storage, clearServerCopies, clearLoginData });
   const documents = new DocumentLibrary({ storage, files: adapters.files });
   const recorder = new RideRecorder({ storage, location, clock, createUuid: device.createUuid });
+  const reminders = new ReminderScheduler(adapters.notifications, clock);
   const memberServices = createStore<MemberServices | null>(() => null);
   const connectivity = createStore<{ isOnline: boolean }>(() => ({ isOnline: true }));
 
@@ -42,6 +46,10 @@ export function createAppServices(adapters: Adapters): AppServices {
     const accountStorage = storage.createScope(getAccountScopeName(account));
     await accountStorage.createScope(CACHE_SCOPE_NAME).removeAll();
     await documents.removeAccountData(account);
+  }
+
+  function clearLoginData(uid: string): Promise<void> {
+    return removeLoginData(storage, [recorder, documents], uid);
   }
 
   function openAccount(account: Account): MemberServices {
@@ -61,6 +69,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     recorder
       .setAccount(account)
       .catch((error: unknown) => logWarning('Could not load the recording.', error));
+    void reminders.setAccount(account);
     const current = memberServices.getState();
     const isSameAccount =
       account?.uid === current?.account.uid && account?.memberId === current?.account.memberId;
@@ -83,6 +92,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     },
     documents,
     recorder,
+    reminders,
     memberServices,
   };
 }

@@ -28,7 +28,8 @@ export class QueryCache {
     defaultOptions: {
       // The connectivity signal can be wrong, so it triggers refetches but never blocks a request.
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always' },
+      // A mutation's variables can hold a password, so they are not kept after its screen closes.
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   private readonly restorations = new Map<string, Promise<true>>();

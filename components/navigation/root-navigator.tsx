@@ -40,6 +40,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Protected guard={login === null || needsPassword}>
             <Stack.Screen name="forgot-password" />
           </Stack.Protected>
+          <Stack.Protected guard={login !== null}>
+            <Stack.Screen name="delete-account" />
+          </Stack.Protected>
         </Stack>
       </ToastProvider>
     </ThemeProvider>

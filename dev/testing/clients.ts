@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createEmulatorClients } from '@/dev/emulators';
 import { BackendClient } from '@/services/backend-client';
 import type { FirebaseClients } from '@/types/adapters';
 
 import type { TestAccount } from './fixtures';
+
+// The SDK logs each request that a test fails on purpose.
+setLogLevel('silent');
 
 export function createSignedOutClients(): FirebaseClients {
   return createEmulatorClients({ persistence: inMemoryPersistence, appName: randomUUID() });

@@ -29,6 +29,10 @@ function stopApp(): void {
   runningServices = null;
 }
 
+// Responses from the emulators update the app at any time, which `act` cannot wrap.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 afterEach(stopApp);
 
 /** Launches the real routes and services with stand-in adapters, against the emulators. */

@@ -1,9 +1,16 @@
 import { configure } from '@testing-library/react-native';
 
-declare const nodeFetchGlobals: object;
+import { connectivity } from './connectivity';
+
+declare const nodeFetchGlobals: { fetch: typeof fetch };
 
 // jest-expo replaces these with stubs.
 Object.assign(globalThis, nodeFetchGlobals);
+// Installed before any test imports Firebase Auth, which keeps the `fetch` that it finds.
+globalThis.fetch = (...request) =>
+  connectivity.getState()
+    ? nodeFetchGlobals.fetch(...request)
+    : Promise.reject(new TypeError('fetch failed'));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

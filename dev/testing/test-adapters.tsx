@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { useEffect, useImperativeHandle, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 
 import { createInMemoryNotifications } from '@/dev/in-memory-notifications';
 import { SAMPLE_ASSOCIATION } from '@/dev/sample-association';
@@ -10,6 +9,7 @@ import type { Adapters, DatePickerProps } from '@/types/adapters';
 import type { PdfViewProps } from '@/types/document-adapters';
 
 import { createSignedOutClients } from './clients';
+import { connectivity } from './connectivity';
 import { createFakeLocationAdapter } from './fake-location-adapter';
 import { createInMemoryFiles } from './in-memory-files';
 import { createInMemoryStorage } from './in-memory-storage';
@@ -36,14 +36,13 @@ export interface TestAdapters extends Adapters {
   advanceClock(durationMs: number): void;
 }
 
-const nodeFetch = globalThis.fetch;
-
 /** Returns stand-ins for the phone, with Firebase clients that reach the emulators. */
 export function createTestAdapters(): TestAdapters {
-  const connectivity = createStore<boolean>(() => true);
+  connectivity.setState(true);
+  // Otherwise the explanation of reminders would open in every test that saves something.
+  const notifications = createInMemoryNotifications();
+  notifications.store.setState({ permission: 'granted' });
   let clockOffsetMs = 0;
-  globalThis.fetch = (...request) =>
-    connectivity.getState() ? nodeFetch(...request) : Promise.reject(new TypeError('fetch failed'));
 
   return {
     config: { ...SAMPLE_ASSOCIATION, appVersion: '1.2.3' },
@@ -67,7 +66,7 @@ export function createTestAdapters(): TestAdapters {
       hideSplashScreen: jest.fn(),
     },
     calendar: { addAllDayEvent: jest.fn(async () => 'saved' as const) },
-    notifications: createInMemoryNotifications(),
+    notifications,
     location: createFakeLocationAdapter(),
     sharing: { shareTextFile: jest.fn(async () => undefined) },
     files: createInMemoryFiles(),

@@ -16,6 +16,10 @@ export const test = base.extend<{ app: AppDriver }>({
     );
     // Against `npm run dev`, this keeps Fast Refresh from reloading the page during a test.
     await context.routeWebSocket(/\/(hot|message)/, () => undefined);
+    // Otherwise the explanation of reminders would open in every test that saves something.
+    await context.addInitScript(() => {
+      localStorage['preview/notificationPermission'] ??= '"granted"';
+    });
 
     await use(new AppDriver(page, createTranslator(selectLanguage([locale ?? 'en'])).t));
 
