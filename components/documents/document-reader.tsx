@@ -13,10 +13,10 @@ import { useDocumentLabels } from '@/hooks/documents/use-document-labels';
 import type { ViewerParams } from '@/hooks/documents/use-document-routes';
 import { usePdfNavigation } from '@/hooks/documents/use-pdf-navigation';
 import { useSearchIndexes } from '@/hooks/documents/use-search-indexes';
+import type { SearchResult } from '@/hooks/documents/use-search-results';
 
 import { MatchNavigator } from './match-navigator';
 import { PageToolbar } from './page-toolbar';
-import type { SearchResult } from './search-result-card';
 import { ViewerSearchModal } from './viewer-search-modal';
 
 interface DocumentReaderProps {

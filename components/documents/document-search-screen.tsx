@@ -8,10 +8,10 @@ import { Screen, StackHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useDocumentList } from '@/hooks/documents/use-document-list';
 import { useDocumentRoutes } from '@/hooks/documents/use-document-routes';
+import type { SearchResult } from '@/hooks/documents/use-search-results';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { SearchHeader } from './search-header';
-import type { SearchResult } from './search-result-card';
 import { SearchResults } from './search-results';
 
 /** Searches all stored documents. */

@@ -4,16 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import type { AssociationDocument } from '@/domain/documents/document';
-import type { PageMatch } from '@/domain/documents/search';
 import { createSnippet } from '@/domain/documents/snippet';
+import type { SearchResult } from '@/hooks/documents/use-search-results';
 
 import { SnippetText } from './snippet-text';
-
-export interface SearchResult extends PageMatch {
-  document: AssociationDocument;
-  query: string;
-}
 
 interface SearchResultCardProps {
   result: SearchResult;

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,12 +7,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { ListBody } from '@/components/ui/list-body';
 import { SPACING } from '@/constants/theme';
-import { findMatchingPages } from '@/domain/documents/search';
 import type { DocumentListItem } from '@/domain/documents/stored-document';
-import { useSearchIndexes } from '@/hooks/documents/use-search-indexes';
+import { useSearchResults, type SearchResult } from '@/hooks/documents/use-search-results';
 
 import { EmptyResults } from './empty-results';
-import { SearchResultCard, type SearchResult } from './search-result-card';
+import { SearchResultCard } from './search-result-card';
 import { UnsearchableNotice } from './unsearchable-notice';
 
 interface SearchResultsProps {
@@ -31,22 +30,7 @@ export function SearchResults({
   onSelect,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const searchable = useMemo(
-    () => items.flatMap(({ stored }) => (stored?.textStatus === 'ready' ? [stored] : [])),
-    [items],
-  );
-  const indexes = useSearchIndexes(searchable);
-  const results = useMemo(
-    () =>
-      searchable.flatMap(({ document }, position) =>
-        findMatchingPages(indexes[position] ?? [], query).map((match) => ({
-          ...match,
-          document,
-          query,
-        })),
-      ),
-    [searchable, indexes, query],
-  );
+  const { results, isLoading } = useSearchResults(items, query);
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -75,11 +59,19 @@ export function SearchResults({
           )}
         </Column>
       }
-      ListEmptyComponent={
-        <EmptyResults query={query} isLoading={indexes.includes(undefined)} onClear={onClear} />
+      ListFooterComponent={
+        items.some(({ stored }) => !stored) ? (
+          <AppText variant="caption" color="muted" align="center" style={styles.footer}>
+            {t('documents.search.onlyStored')}
+          </AppText>
+        ) : null
       }
+      ListEmptyComponent={<EmptyResults query={query} isLoading={isLoading} onClear={onClear} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.lg },
+});

@@ -5,9 +5,9 @@ import { Modal, type TextInput } from 'react-native';
 import { Screen, StackHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import type { DocumentListItem } from '@/domain/documents/stored-document';
+import type { SearchResult } from '@/hooks/documents/use-search-results';
 
 import { SearchHeader } from './search-header';
-import type { SearchResult } from './search-result-card';
 import { SearchResults } from './search-results';
 import { UnsearchableNotice } from './unsearchable-notice';
 

@@ -3,7 +3,6 @@ import { foldText, mapFoldedRanges, type TextRange } from './text-folding';
 
 const LEADING_CONTEXT_LENGTH = 36;
 const TRAILING_CONTEXT_LENGTH = 110;
-const ELLIPSIS = '…';
 
 export interface SnippetSegment {
   text: string;
@@ -34,13 +33,13 @@ export function createSnippet({ text, foldedText }: IndexedPage, query: string):
     offset = end;
   }
 
-  if (context.start > 0) segments.push({ text: ELLIPSIS, isMatch: false });
+  if (context.start > 0) segments.push({ text: '… ', isMatch: false });
   for (const range of ranges.filter(({ end }) => end <= context.end)) {
     appendSegment(range.start, false);
     appendSegment(range.end, true);
   }
   appendSegment(context.end, false);
-  if (context.end < text.length) segments.push({ text: ELLIPSIS, isMatch: false });
+  if (context.end < text.length) segments.push({ text: ' …', isMatch: false });
   return { segments, occurrenceCount: occurrences.length };
 }
 

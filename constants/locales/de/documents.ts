@@ -5,7 +5,7 @@ export const documents: TranslationOf<typeof english> = {
   title: 'Dokumente',
   publicTitle: 'Öffentliche Dokumente',
   storedCount: '{{storedCount}} von {{totalCount}} auf diesem Handy',
-  version: 'Fassung vom {{date}}',
+  version: 'Stand {{date}}',
   megabytes: '{{size}} MB',
   kilobytes: '{{size}} kB',
   empty: {
@@ -77,6 +77,7 @@ export const documents: TranslationOf<typeof english> = {
     nothingStoredMessage: 'Lade zuerst ein Dokument. Danach kannst du es überall durchsuchen.',
     nothingStoredAction: 'Dokumente anzeigen',
     noResultsTitle: 'Keine Treffer',
+    onlyStored: 'Nur geladene Dokumente werden durchsucht.',
     noResultsMessage: 'Zu „{{query}}“ wurde nichts gefunden. Versuche ein kürzeres Wort.',
     pageCount_one: 'Auf 1 Seite gefunden',
     pageCount_other: 'Auf {{count}} Seiten gefunden',

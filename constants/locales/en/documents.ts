@@ -73,6 +73,7 @@ export const documents = {
     nothingStoredMessage: 'Download a document first. After that, you can search it anywhere.',
     nothingStoredAction: 'Show documents',
     noResultsTitle: 'No results',
+    onlyStored: 'Only downloaded documents are searched.',
     noResultsMessage: 'Nothing matches “{{query}}”. Try a shorter word.',
     pageCount_one: 'Found on 1 page',
     pageCount_other: 'Found on {{count}} pages',

@@ -1,8 +1,8 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode } from 'react';
 
-/** Sharp on a dense screen, and when zoomed in. */
-const CANVAS_WIDTH = 1_200;
+/** Twice the width of the phone frame, for dense screens and for zooming. */
+const CANVAS_WIDTH = 780;
 
 interface BrowserPdfPageProps {
   pdf: PDFDocumentProxy;
