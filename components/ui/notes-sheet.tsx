@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/services-context';
@@ -40,9 +40,8 @@ export function NotesSheet({
     resolver: zodResolver(notesFormSchema),
     mode: 'onChange',
     values: { notes: notes ?? '' },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { isDirty } = useFormState({ control });
   const text = useWatch({ control, name: 'notes' });
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (newNotes: string | null) => {
@@ -55,7 +54,7 @@ export function NotesSheet({
   });
 
   return (
-    <FormSheet title={title} hasChanges={isDirty} onClose={onClose}>
+    <FormSheet title={title} hasChanges={text !== (notes ?? '')} onClose={onClose}>
       <FormField
         control={control}
         name="notes"

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EditFormBody } from '@/components/sync/edit-form-body';
+import { useAdapters, useMemberServices } from '@/context/services-context';
+import type { Horse, Vaccination } from '@/domain/animals';
+import { areRecordsEqual } from '@/domain/record-edits';
+import { createVaccinationFormSchema, type VaccinationFormInput } from '@/domain/vaccination-form';
+import { useEditSubmission } from '@/hooks/sync/use-edit-submission';
+import { useToday } from '@/hooks/use-now';
+
+import { DeleteDoseButton } from './delete-dose-button';
+import { DoseFields } from './dose-fields';
+
+/** `dose` is `null` for a new dose. */
+export function DoseForm({ horse, dose }: { horse: Horse; dose: Vaccination | null }): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const { memberId } = useMemberServices().account;
+  const submission = useEditSubmission();
+  // One id for the form's lifetime makes a repeated Save the same edit, not a second dose.
+  const [vaccinationId] = useState(() => dose?.id ?? device.createUuid());
+  const range = { horseBirthDate: horse.birthDate, today: useToday() };
+  const savedInput: VaccinationFormInput = {
+    vaccine: dose?.vaccine ?? 'influenza',
+    date: dose?.date ?? range.today,
+    vet: dose?.vet ?? '',
+  };
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createVaccinationFormSchema(range)),
+    mode: 'onChange',
+    values: savedInput,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const hasChanges = !areRecordsEqual(savedInput, useWatch({ control }));
+
+  function submitDose(after: Vaccination | null): void {
+    const { id, name } = horse;
+    submission.submitEdit(
+      { kind: 'vaccination', horse: { id, name }, vaccinationId, before: dose, after },
+      t(after ? 'animals.dose.saved' : 'animals.dose.deleted'),
+    );
+  }
+  const saveDose = handleSubmit((values) =>
+    submitDose({ id: vaccinationId, ...values, createdBy: memberId }),
+  );
+
+  return (
+    <EditFormBody submission={submission} hasChanges={hasChanges} onSave={() => void saveDose()}>
+      <DoseFields control={control} range={range} />
+      {dose && (
+        <DeleteDoseButton dose={dose} horseName={horse.name} onDelete={() => submitDose(null)} />
+      )}
+    </EditFormBody>
+  );
+}
