@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { ReminderSync } from '@/components/reminders/reminder-sync';
 import { DataScopeProvider } from '@/context/data-scope-context';
 import { MemberServicesContext, useAppServices } from '@/context/services-context';
 import { getAccountScopeName } from '@/domain/account';
@@ -17,6 +18,7 @@ export function MemberNavigator(): ReactNode {
       <DataScopeProvider scope={services}>
         <Stack screenOptions={{ headerShown: false }} />
         <BackgroundSync />
+        <ReminderSync />
       </DataScopeProvider>
     </MemberServicesContext>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PasswordNeededBanner } from '@/components/account/password-needed-banner';
+import { RecordingBanner } from '@/components/rides/recording-banner';
 import { FloatingTabBar, type TabItem } from '@/components/ui/floating-tab-bar';
 import { Column } from '@/components/ui/layout';
 import { SCREEN_MARGIN, SPACING, TARGET_SIZE } from '@/constants/theme';
@@ -48,6 +49,7 @@ function TabOverlay({ state, navigation, insets, onHeightChange }: TabOverlayPro
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
     >
       <PasswordNeededBanner />
+      <RecordingBanner />
       <FloatingTabBar tabs={tabs} />
     </Column>
   );

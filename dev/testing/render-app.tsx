@@ -21,6 +21,10 @@ export interface RenderedApp {
   services: AppServices;
 }
 
+const routes = getMockContext('./app');
+// Loaded here, because compiling them on a cold cache would exceed the first test's timeout.
+routes.keys().forEach((routePath) => routes(routePath));
+
 let runningServices: AppServices | null = null;
 
 function stopApp(): void {
@@ -51,7 +55,7 @@ export async function renderApp({
   // `renderRouter` would install fake timers, under which no request completes.
   render(
     <AppProviders services={services}>
-      <ExpoRoot context={getMockContext('./app')} location={path} />
+      <ExpoRoot context={routes} location={path} />
     </AppProviders>,
   );
   return { adapters, services };
