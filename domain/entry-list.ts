@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Achievement } from './awards';
 import { compareTournaments } from './calendar';
-import type { IsoDate } from './dates';
+import { getYear, type IsoDate } from './dates';
 import { entrySchema } from './entry';
 import { isActiveEntry } from './entry-rules';
 import { tournamentSchema } from './tournament';
@@ -28,10 +28,7 @@ export function getUpcomingEntries(
 }
 
 /** Returns the entries whose tournament ended before `today`, latest first. */
-export function getPastEntries(
-  entries: readonly TournamentEntry[],
-  today: IsoDate,
-): TournamentEntry[] {
+function getPastEntries(entries: readonly TournamentEntry[], today: IsoDate): TournamentEntry[] {
   return entries
     .filter(({ tournament }) => tournament.endDate < today)
     .sort((left, right) => compareEntries(right, left));
@@ -86,4 +83,30 @@ function findPlacedEntry(
   const hasClass = ({ classes }: TournamentEntry): boolean =>
     (classes ?? []).some(({ name }) => className.includes(name));
   return candidates.find(hasClass) ?? candidates[0];
+}
+
+/** An entry in its group, or, without one, that group's heading. */
+export interface EntryListRow {
+  group: 'upcoming' | 'past';
+  /** Past entries are grouped by the year in which their tournament started. */
+  year: number | null;
+  entry: TournamentEntry | null;
+}
+
+export function getEntryRows(entries: readonly TournamentEntry[], today: IsoDate): EntryListRow[] {
+  const entryRows = [
+    ...getUpcomingEntries(entries, today).map((entry): EntryListRow => ({
+      group: 'upcoming',
+      year: null,
+      entry,
+    })),
+    ...getPastEntries(entries, today).map((entry): EntryListRow => ({
+      group: 'past',
+      year: getYear(entry.tournament.startDate),
+      entry,
+    })),
+  ];
+  return entryRows.flatMap((row, index) =>
+    entryRows[index - 1]?.year === row.year ? [row] : [{ ...row, entry: null }, row],
+  );
 }

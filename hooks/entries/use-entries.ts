@@ -1,6 +1,11 @@
 import { useMemberServices } from '@/context/services-context';
 import { getUpcomingEntries, mergeEntries, type TournamentEntry } from '@/domain/entry-list';
-import { mergeQueryStatus, useCachedQuery, type CachedQuery } from '@/hooks/use-cached-query';
+import {
+  mergeQueryStatus,
+  useCachedQueries,
+  useCachedQuery,
+  type CachedQuery,
+} from '@/hooks/use-cached-query';
 import { useToday } from '@/hooks/use-now';
 import {
   getAllEntriesResource,
@@ -14,17 +19,25 @@ export function useEntries(): CachedQuery<TournamentEntry[]> {
   return { ...query, data: query.data && getUpcomingEntries(query.data.entries, today) };
 }
 
-/** Also loads the member's whole history, unordered. It is too large for the first screen. */
-export function useAllEntries(): CachedQuery<TournamentEntry[]> {
+interface AllEntriesQuery extends CachedQuery<TournamentEntry[]> {
+  /** The history was asked for, and is still loading or has failed to load. */
+  isIncomplete: boolean;
+}
+
+/**
+ * Returns the member's entries, unordered. The history is too large for the first screen; without
+ * it, the entries for tournaments that ended more than two weeks ago are missing.
+ */
+export function useAllEntries({ includesHistory = true } = {}): AllEntriesQuery {
   const services = useMemberServices();
   const recent = useCachedQuery(getRecentEntriesResource(services, useToday()));
-  const all = useCachedQuery(getAllEntriesResource(services));
-  const recentEntries = recent.data?.entries ?? [];
-  const isRecentNewer = (recent.updatedAtMs ?? 0) >= (all.updatedAtMs ?? 0);
-  const data = isRecentNewer
-    ? recent.data && mergeEntries(all.data ?? [], recentEntries)
-    : all.data;
-  // Recent entries alone cannot show that the member has none.
-  const isComplete = all.data !== undefined || recentEntries.length > 0;
-  return { ...mergeQueryStatus([recent, all]), data: isComplete ? data : undefined };
+  const [history] = useCachedQueries(includesHistory ? [getAllEntriesResource(services)] : []);
+  const recentEntries = recent.data?.entries;
+  if (!history) return { ...recent, data: recentEntries, isIncomplete: false };
+
+  const status = { ...mergeQueryStatus([recent, history]), isIncomplete: !history.data };
+  if (!history.data) return { ...status, data: recentEntries };
+  const isRecentNewer = (recent.updatedAtMs ?? 0) >= (history.updatedAtMs ?? 0);
+  const overrides = isRecentNewer ? (recentEntries ?? []) : [];
+  return { ...status, data: mergeEntries(history.data, overrides) };
 }

@@ -8,7 +8,7 @@ import type { DataScope } from '@/services/data-scope';
 import type { Resource } from '@/services/query-cache';
 
 export const CALENDAR_KEY = 'calendar';
-export const UPCOMING_MONTH_COUNT = 12;
+const UPCOMING_MONTH_COUNT = 12;
 
 const tournamentsSchema = z.array(tournamentSchema);
 
@@ -47,7 +47,7 @@ export function getUpcomingResources(
     {
       key: [CALENDAR_KEY, `from-${laterMonth}`],
       schema: tournamentsSchema,
-      fetchData: () => fetchTournaments(scope, where('startDate', '>=', `${laterMonth}-01`)),
+      fetchData: () => fetchTournaments(scope, where('endDate', '>=', `${laterMonth}-01`)),
     },
   ];
 }
