@@ -1,5 +1,12 @@
-import { PageSizes, PDFDocument, rgb, StandardFonts, type PDFFont, type PDFPage } from 'pdf-lib';
-import type { RGB } from 'pdf-lib';
+import {
+  PageSizes,
+  PDFDocument,
+  rgb,
+  StandardFonts,
+  type PDFFont,
+  type PDFPage,
+  type RGB,
+} from 'pdf-lib';
 
 export const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A5;
 export const MARGIN = 40;

@@ -39,7 +39,7 @@ export function createSnippet({ text, foldedText }: IndexedPage, query: string):
     appendSegment(range.end, true);
   }
   appendSegment(context.end, false);
-  if (context.end < text.length) segments.push({ text: ' …', isMatch: false });
+  if (context.end < text.length) segments.push({ text: '\u00a0…', isMatch: false });
   return { segments, occurrenceCount: occurrences.length };
 }
 

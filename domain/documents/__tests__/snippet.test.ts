@@ -26,7 +26,7 @@ it('shortens a long page at word boundaries', () => {
   const text = `${'horsemanship '.repeat(9)}bit${' horsemanship'.repeat(20)}`;
 
   expect(formatSnippet(text, 'bit')).toBe(
-    `… horsemanship horsemanship [bit]${' horsemanship'.repeat(8)} …`,
+    `… horsemanship horsemanship [bit]${' horsemanship'.repeat(8)}\u00a0…`,
   );
 });
 
