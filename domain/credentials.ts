@@ -33,3 +33,19 @@ export const createAccountFormSchema = z.object({
 });
 
 export const passwordResetFormSchema = z.object({ email: loginEmailSchema });
+
+export const changePasswordFormSchema = z
+  .object({ password: currentPasswordSchema, newPassword: newPasswordSchema })
+  .refine(({ password, newPassword }) => password !== newPassword, {
+    path: ['newPassword'],
+    message: 'passwordUnchanged',
+  });
+export type PasswordChange = z.infer<typeof changePasswordFormSchema>;
+
+export function createChangeEmailFormSchema(currentEmail: string): typeof signInFormSchema {
+  return signInFormSchema.extend({
+    email: loginEmailSchema.refine((email) => email !== currentEmail, 'emailUnchanged'),
+  });
+}
+
+export const deleteAccountFormSchema = z.object({ password: currentPasswordSchema });

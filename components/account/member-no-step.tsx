@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { FormBody } from '@/components/ui/form-body';
 import { FormField } from '@/components/ui/form-field';
+import { Column } from '@/components/ui/layout';
 import { PageIntro } from '@/components/ui/page-intro';
 import { memberNoFormSchema } from '@/domain/claim-form';
 
@@ -17,6 +20,7 @@ interface MemberNoStepProps {
 
 export function MemberNoStep({ initialMemberNo, onContinue }: MemberNoStepProps): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(memberNoFormSchema),
     defaultValues: { memberNo: initialMemberNo },
@@ -41,6 +45,13 @@ export function MemberNoStep({ initialMemberNo, onContinue }: MemberNoStepProps)
         returnKeyType="next"
         onSubmitEditing={() => submitForm()}
       />
+      <Column fill justify="flex-end">
+        <Button
+          variant="link"
+          label={t('account.delete.unlinked.action')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </Column>
     </FormBody>
   );
 }

@@ -7,22 +7,27 @@ import { Banner } from '@/components/ui/banner';
 import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme-context';
 import { useSessionState } from '@/hooks/use-session';
+import { isDeletionInterrupted } from '@/services/account/login';
 
-/** Appears when Firebase Auth has dropped the user. It is opaque, because it floats over content. */
+/**
+ * Appears when Firebase Auth has dropped the user or a deletion was interrupted. It is opaque,
+ * because it floats over content.
+ */
 export function PasswordNeededBanner(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { colors } = useAppTheme();
-  const { needsPassword } = useSessionState();
+  const sessionState = useSessionState();
+  const isDeleting = isDeletionInterrupted(sessionState);
 
-  if (!needsPassword) return null;
+  if (!sessionState.needsPassword && !isDeleting) return null;
   return (
     <View style={{ backgroundColor: colors.background, borderRadius: RADIUS.control }}>
       <Banner
         tone="warning"
         icon="key"
-        message={t('account.signInAgain.banner')}
-        onPress={() => router.push('/sign-in-again')}
+        message={t(isDeleting ? 'account.delete.banner' : 'account.signInAgain.banner')}
+        onPress={() => router.push(isDeleting ? '/delete-account' : '/sign-in-again')}
       />
     </View>
   );

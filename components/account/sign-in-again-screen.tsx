@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/banner';
 import { FormBody } from '@/components/ui/form-body';
 import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
@@ -19,6 +20,12 @@ export function SignInAgainScreen(): ReactNode {
           title={t('account.signInAgain.title')}
           message={t('account.signInAgain.message')}
         />
+        {login?.requestedEmail !== undefined && (
+          <Banner
+            tone="accent"
+            message={t('account.signInAgain.emailHint', { email: login.requestedEmail })}
+          />
+        )}
         <SignInForm initialEmail={login?.email} />
       </FormBody>
     </Screen>

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { FormBody } from '@/components/ui/form-body';
+import { PageIntro } from '@/components/ui/page-intro';
+import { Screen, StackHeader } from '@/components/ui/screen';
+import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
+import { useAppServices } from '@/context/services-context';
+import { createChangeEmailFormSchema, type Credentials } from '@/domain/credentials';
+import { useReauthenticatedMutation } from '@/hooks/account/use-reauthenticated-mutation';
+import { useSessionState } from '@/hooks/use-session';
+
+import { CompletionScreen } from './completion-screen';
+import { LoginEmailField, PasswordField } from './credential-fields';
+
+export function ChangeEmailScreen(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { session } = useAppServices();
+  const currentEmail = useSessionState().login?.email ?? '';
+  const { control, handleSubmit, setFocus, setError } = useForm({
+    resolver: zodResolver(createChangeEmailFormSchema(currentEmail)),
+    defaultValues: { email: '', password: '' },
+  });
+  const { isDirty } = useFormState({ control });
+  const { submitValues, isPending, acceptedValues, errorMessage } = useReauthenticatedMutation({
+    mutationFn: (change: Credentials) => session.requestEmailChange(change, i18n.language),
+    setError,
+  });
+  const submitForm = handleSubmit(submitValues);
+
+  if (acceptedValues) {
+    const { email } = acceptedValues;
+    const state = email === currentEmail ? 'done' : 'sent';
+    return (
+      <CompletionScreen
+        icon={state === 'done' ? 'checkmark-circle' : 'mail-open-outline'}
+        tone={state === 'done' ? 'success' : 'accent'}
+        title={t(`account.changeEmail.${state}Title`)}
+        message={t(`account.changeEmail.${state}Message`, { email })}
+      />
+    );
+  }
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <Button label={t('account.changeEmail.submit')} isBusy={isPending} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen>
+      <StackHeader />
+      <FormBody footer={footer}>
+        <PageIntro
+          title={t('account.changeEmail.title')}
+          message={t('account.changeEmail.message', { email: currentEmail })}
+        />
+        <LoginEmailField
+          control={control}
+          name="email"
+          label={t('account.changeEmail.newEmail')}
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('account.currentPassword')}
+          onSubmitEditing={() => submitForm()}
+        />
+      </FormBody>
+      <UnsavedChangesGuard hasChanges={isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,170 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createTestHorse,
+  createTestMember,
+  createTestTournament,
+  insertRecord,
+} from '@/dev/testing/fixtures';
+import { renderApp, type RenderedApp } from '@/dev/testing/render-app';
+import { createTestAdapters, type TestAdapters } from '@/dev/testing/test-adapters';
+import type { Horse } from '@/domain/animals';
+import { getLocalDate, HOUR_MS } from '@/domain/dates';
+import type { PermissionState } from '@/types/adapters';
+
+const OFFER_TITLE = 'Would you like a reminder?';
+const DOSE_TITLES = [
+  'Dakota: influenza dose due in 30 days',
+  'Dakota: influenza dose due in 7 days',
+];
+
+/** Launches the app for a member whose horse was vaccinated today. */
+async function launch(
+  permission: PermissionState,
+  path = '/settings',
+): Promise<RenderedApp & { horse: Horse }> {
+  const { account, member } = await createTestMember();
+  const horse = await createTestHorse(member);
+  await insertRecord(`horses/${horse.id}/vaccinations`, {
+    vaccine: 'influenza',
+    date: getLocalDate(Date.now()),
+    createdBy: member.id,
+  });
+  const adapters = createTestAdapters();
+  adapters.notifications.store.setState({ permission });
+  return { horse, ...(await renderApp({ path, account, adapters })) };
+}
+
+function expectTitles({ notifications }: TestAdapters, titles: string[]): Promise<void> {
+  return waitFor(() => {
+    const { scheduled } = notifications.store.getState();
+    expect(scheduled.map(({ title }) => title).sort()).toEqual(titles);
+  });
+}
+
+async function followNewTournament({ services }: RenderedApp): Promise<void> {
+  const { tournament } = await createTestTournament();
+  const followedIds = services.memberServices.getState()?.followedTournamentIds;
+  await act(() => followedIds?.updateValue((ids) => [...ids, tournament.id]));
+}
+
+describe('the schedule', () => {
+  it('drops a kind that is switched off', async () => {
+    const { adapters } = await launch('granted');
+    await expectTitles(adapters, DOSE_TITLES);
+
+    fireEvent.press(screen.getByRole('switch', { name: /Influenza doses/ }));
+
+    await expectTitles(adapters, []);
+  });
+
+  it('follows a change of language', async () => {
+    const { adapters } = await launch('granted');
+    await expectTitles(adapters, DOSE_TITLES);
+
+    fireEvent.press(screen.getByRole('button', { name: /Language/ }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+
+    await expectTitles(adapters, [
+      'Dakota: Influenza-Impfung in 30 Tagen fällig',
+      'Dakota: Influenza-Impfung in 7 Tagen fällig',
+    ]);
+  });
+
+  it('gains the reminder of a ride that starts', async () => {
+    const { adapters, services } = await launch('granted');
+
+    await act(() => services.recorder.start(null, { title: '', body: '' }));
+
+    await expectTitles(adapters, [...DOSE_TITLES, 'Still riding?']);
+  });
+
+  it('keeps the reminders of data that cannot be loaded', async () => {
+    const { adapters, services } = await launch('granted');
+    await expectTitles(adapters, DOSE_TITLES);
+    await services.memberServices.getState()?.storage.createScope('cache').removeAll();
+    const stale = { id: 'draft/sent/deadline', title: 'Stale', body: '', path: '/' };
+    await adapters.notifications.schedule({ ...stale, triggerAtMs: Date.now() + HOUR_MS }, '');
+    act(() => adapters.setOnline(false));
+
+    await renderApp({ adapters });
+
+    await expectTitles(adapters, DOSE_TITLES);
+  });
+});
+
+describe('a tap', () => {
+  it('opens the horse', async () => {
+    const { adapters } = await launch('granted');
+    await expectTitles(adapters, DOSE_TITLES);
+    const [reminder] = await adapters.notifications.getScheduled();
+
+    act(() => adapters.notifications.tapNotification(reminder?.path ?? ''));
+
+    expect(await screen.findByText('DE 441410987615')).toBeVisible();
+  });
+
+  it('that launched the app opens the horse', async () => {
+    const { adapters, horse } = await launch('granted');
+    jest.spyOn(adapters.notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
+      listener(`/horse/${horse.id}`);
+      return () => undefined;
+    });
+
+    await renderApp({ adapters });
+
+    expect(await screen.findByText('DE 441410987615')).toBeVisible();
+  });
+});
+
+describe('the permission', () => {
+  it('is not asked for at launch', async () => {
+    const { adapters } = await launch('undetermined');
+
+    await screen.findByText('Allow notifications to get these reminders');
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+    expect(await adapters.notifications.getPermission()).toBe('undetermined');
+  });
+
+  it('is explained after following a tournament, and then schedules', async () => {
+    const app = await launch('undetermined');
+    await followNewTournament(app);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Allow reminders' }));
+
+    await expectTitles(app.adapters, [...DOSE_TITLES, 'Entries close in 3 days']);
+  });
+
+  it('is not offered again after "Not now"', async () => {
+    const app = await launch('undetermined');
+    await followNewTournament(app);
+    fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+    await renderApp({ adapters: app.adapters }).then(async (restarted) => {
+      jest.useFakeTimers({ advanceTimers: true });
+      await followNewTournament(restarted);
+    });
+
+    await act(() => jest.advanceTimersByTimeAsync(5_000));
+    jest.useRealTimers();
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  it('is explained when a kind is switched on', async () => {
+    await launch('undetermined');
+    fireEvent.press(await screen.findByRole('switch', { name: /Long rides/ }));
+
+    fireEvent.press(await screen.findByRole('switch', { name: /Long rides/, checked: false }));
+
+    expect(await screen.findByText(/Forgot to stop\?/)).toBeVisible();
+  });
+
+  it('links to the system settings once it is denied', async () => {
+    const { adapters } = await launch('denied');
+
+    fireEvent.press(await screen.findByRole('button', { name: /Notifications are off/ }));
+
+    expect(adapters.device.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+});

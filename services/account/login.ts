@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const loginSchema = z.object({
+  uid: z.string(),
+  email: z.string(),
+  /** `null` until the account has claimed a membership. */
+  memberId: z.string().nullable(),
+  /** The address to which the latest link to change `email` was sent. */
+  requestedEmail: z.string().optional(),
+  /** A `deleteAccount` call has started, so the server may have deleted the login. */
+  wasDeletionRequested: z.boolean().optional(),
+});
+export type Login = z.infer<typeof loginSchema>;
+
+export interface SessionState {
+  isLoaded: boolean;
+  login: Login | null;
+  /** Firebase Auth has dropped the user. Stored data stays readable, and requests fail. */
+  needsPassword: boolean;
+}
+
+/** Returns whether a deletion went unanswered, and the link or the Firebase user is gone. */
+export function isDeletionInterrupted({ login, needsPassword }: SessionState): boolean {
+  return login?.wasDeletionRequested === true && (needsPassword || login.memberId === null);
+}
