@@ -19,9 +19,8 @@ export interface HistoryRide extends LocalRide {
   hasPendingNotes: boolean;
 }
 
-/** Returns the months of `year` that have begun at `nowMs`, newest first. */
-export function getElapsedMonths(year: number, nowMs: number): IsoMonth[] {
-  const currentMonth = getBonusMonth(nowMs);
+/** Returns the months of `year` up to `currentMonth`, newest first. */
+export function getElapsedMonths(year: number, currentMonth: IsoMonth): IsoMonth[] {
   return Array.from({ length: 12 }, (_, index) => addMonths(`${year}-12`, -index)).filter(
     (month) => month <= currentMonth,
   );

@@ -17,6 +17,16 @@ export async function cacheRide(scope: AccountScope, ride: Ride): Promise<void> 
   await scope.cache.updateData(resource, (rides) => [...omitRide(rides, ride.id), ride]);
 }
 
+export function cacheRideNotes(
+  scope: AccountScope,
+  { rideId, startedAt }: RideReference,
+  notes: string | null,
+): Promise<void> {
+  return scope.cache.updateData(getMonthRidesResource(scope, getBonusMonth(startedAt)), (rides) =>
+    rides.map((ride) => (ride.id === rideId ? { ...ride, notes } : ride)),
+  );
+}
+
 export function removeCachedRide(scope: AccountScope, reference: RideReference): Promise<void> {
   const resource = getMonthRidesResource(scope, getBonusMonth(reference.startedAt));
   return scope.cache.updateData(resource, (rides) => omitRide(rides, reference.rideId));

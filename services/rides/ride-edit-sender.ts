@@ -1,5 +1,3 @@
-import { doc, runTransaction } from 'firebase/firestore/lite';
-
 import type { EditOutcome } from '@/domain/edits';
 import type { LocalRide } from '@/domain/rides/history';
 import {
@@ -16,13 +14,13 @@ import {
   type RideReference,
 } from '@/domain/rides/ride-edits';
 import type { EncodedTrack } from '@/domain/rides/track-encoding';
-import { parseSnapshot } from '@/services/backend-client';
 import type { AccountScope } from '@/services/data-scope';
+import { compareAndWrite } from '@/services/edits/compare-and-write';
 import { RemoteError } from '@/services/remote-error';
 import type { StoredCollection } from '@/services/stored-collection';
 import { logWarning } from '@/utils/logger';
 
-import { cacheRide, refreshRideTotals, removeCachedRide } from './ride-cache';
+import { cacheRide, cacheRideNotes, refreshRideTotals, removeCachedRide } from './ride-cache';
 import type { TrackStore } from './track-store';
 
 /** Sends ride edits. Each can be repeated after a kill between any two of its writes. */
@@ -86,17 +84,16 @@ export class RideEditSender {
       await this.localRides.putItem({ ...localRide, notes: edit.after });
       return 'applied';
     }
-    const ride = await this.scope.backend.runRequest((firestore) =>
-      runTransaction(firestore, async (transaction) => {
-        const reference = doc(firestore, `rides/${edit.rideId}`);
-        const stored = parseSnapshot(await transaction.get(reference), rideSchema);
-        if (stored?.notes !== edit.before) return stored;
-        transaction.update(reference, { notes: edit.after });
-        return { ...stored, notes: edit.after };
-      }),
-    );
-    await (ride ? cacheRide(this.scope, ride) : removeCachedRide(this.scope, edit));
-    return ride?.notes === edit.after ? 'applied' : 'conflict';
+    const { outcome, record } = await compareAndWrite(this.scope.backend, {
+      path: `rides/${edit.rideId}`,
+      schema: rideSchema.pick({ notes: true }),
+      before: { notes: edit.before },
+      after: { notes: edit.after },
+    });
+    await (record
+      ? cacheRideNotes(this.scope, edit, record.notes)
+      : removeCachedRide(this.scope, edit));
+    return outcome;
   }
 
   private async sendDeletion(reference: RideReference): Promise<void> {

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/domain/dates';
-import { getBonusYear } from '@/domain/rides/bonus-year';
+import { getBonusMonth, getBonusYear } from '@/domain/rides/bonus-year';
 import { getElapsedMonths } from '@/domain/rides/history';
 import type { Ride } from '@/domain/rides/ride';
 import { getRideReference } from '@/domain/rides/ride-edits';
@@ -30,7 +30,7 @@ async function prefetchYear(services: MemberServices, nowMs: number): Promise<Ri
   const { cache } = services;
   const rides: Ride[] = [];
   await cache.prefetchData({ ...getFirstRideStartResource(services), freshMs: DAY_MS });
-  for (const month of getElapsedMonths(getBonusYear(nowMs), nowMs)) {
+  for (const month of getElapsedMonths(getBonusYear(nowMs), getBonusMonth(nowMs))) {
     const resource = getMonthRidesResource(services, month);
     await cache.prefetchData({ ...resource, freshMs: DAY_MS });
     rides.push(...((await cache.getCachedData(resource)) ?? []));

@@ -1,12 +1,13 @@
 import { isRideEdit } from '@/domain/edits';
 import type { HistoryRide, LocalRide } from '@/domain/rides/history';
 import { buildRide } from '@/domain/rides/ride';
-import { getRideReference, type RideReference } from '@/domain/rides/ride-edits';
+import { getRideReference } from '@/domain/rides/ride-edits';
 import { analyzeTrack } from '@/domain/rides/statistics';
 import { encodeTrack } from '@/domain/rides/track-encoding';
 import type { MemberServices } from '@/services/member-services';
 
 import type { FinishedRide } from './recording-state';
+import type { RideRecorder } from './ride-recorder';
 
 /** Stores the track, then the ride, then its upload, so that each write finds what it refers to. */
 export async function saveRide(
@@ -22,13 +23,16 @@ export async function saveRide(
   await queueMissingUploads(services);
 }
 
-/** Is true for a recording if the app was killed after `saveRide` and before its removal. */
-export async function isRideSaved(
+/** Removes a recording that outlived `saveRide`, because the app was killed in between. */
+export async function releaseSavedRecording(
   { rides }: MemberServices,
-  reference: RideReference,
-): Promise<boolean> {
-  const localRide = await rides.localRides.getItem(reference.rideId);
-  return localRide !== undefined || rides.tracks.hasCachedTrack(reference);
+  recorder: RideRecorder,
+): Promise<void> {
+  const state = recorder.store.getState();
+  if (state.phase !== 'stopped') return;
+  const reference = { rideId: state.recording.rideId, startedAt: state.track.startedAt };
+  const isLocal = (await rides.localRides.getItem(reference.rideId)) !== undefined;
+  if (isLocal || (await rides.tracks.hasCachedTrack(reference))) await recorder.discard();
 }
 
 /** Queues each local ride that is neither queued nor refused, in the order of their starts. */

@@ -2,6 +2,7 @@ import { getTrackPath } from '@/domain/rides/ride';
 import type { RideReference } from '@/domain/rides/ride-edits';
 import { encodedTrackSchema, type EncodedTrack } from '@/domain/rides/track-encoding';
 import type { AccountScope } from '@/services/data-scope';
+import { CACHE_SCOPE_NAME } from '@/services/query-cache';
 import type { ScopedStorage } from '@/services/scoped-storage';
 import { logWarning } from '@/utils/logger';
 
@@ -23,7 +24,7 @@ export class TrackStore {
 
   constructor(private readonly scope: AccountScope) {
     this.localTracks = scope.storage.createScope('localTracks');
-    this.cachedTracks = scope.storage.createScope('cache').createScope('rideTracks');
+    this.cachedTracks = scope.storage.createScope(CACHE_SCOPE_NAME).createScope('rideTracks');
   }
 
   readLocalTrack(rideId: string): Promise<EncodedTrack | null> {

@@ -1,0 +1,1 @@
+export { RideHistoryScreen as default } from '@/components/rides/ride-history-screen';

@@ -1,0 +1,1 @@
+export { RideDetailScreen as default } from '@/components/rides/ride-detail-screen';

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { FormBody } from '@/components/ui/form-body';
+import { FormField } from '@/components/ui/form-field';
+import { Screen, StackHeader } from '@/components/ui/screen';
+import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
+import { MINUTE_MS } from '@/domain/dates';
+import type { Recording } from '@/domain/rides/recording';
+import { getMapRoute } from '@/domain/rides/route';
+import { analyzeTrack } from '@/domain/rides/statistics';
+import { trimTrack, type Track } from '@/domain/rides/track';
+import { notesFormSchema } from '@/domain/vaccination-form';
+import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
+import { useHorseName } from '@/hooks/rides/use-ride-horses';
+import { useSaveRecording } from '@/hooks/rides/use-save-recording';
+
+import { RideOverview } from './ride-overview';
+import { SummaryActions } from './summary-actions';
+import { TrimControl } from './trim-control';
+
+export function RideSummaryScreen({
+  recording,
+  track,
+}: {
+  recording: Recording;
+  track: Track;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useRideFormatters();
+  const horseName = useHorseName()(recording.horseId);
+  const saving = useSaveRecording();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(notesFormSchema),
+    mode: 'onChange',
+    defaultValues: { notes: '' },
+  });
+  const { isDirty } = useFormState({ control });
+  const [trimmedMinutes, setTrimmedMinutes] = useState(0);
+  const endedAt = track.endedAt - trimmedMinutes * MINUTE_MS;
+  // Analysing a long track takes several frames, so the slider does not wait for it.
+  const trimmedTrack = trimTrack(track, useDeferredValue(endedAt));
+  const analysis = analyzeTrack(trimmedTrack);
+  const lastStep = analyzeTrack(track).stepsBySegment.flat().at(-1);
+  const timeRange = formatTimeRange(trimmedTrack);
+  const { stopReason } = recording;
+
+  const actions = (
+    <SummaryActions
+      totals={analysis.totals}
+      isSaving={saving.isPending}
+      saveError={saving.error}
+      onSave={() => void handleSubmit(({ notes }) => saving.mutate({ notes, endedAt }))()}
+    />
+  );
+  return (
+    <Screen>
+      <StackHeader title={horseName ?? t('rides.summary.title')} subtitle={timeRange} />
+      <FormBody footer={actions}>
+        {stopReason && stopReason !== 'member' && (
+          <Banner tone="warning" message={t(`rides.summary.stopReason.${stopReason}`)} />
+        )}
+        <RideOverview route={getMapRoute(trimmedTrack, analysis)} totals={analysis.totals} />
+        <TrimControl
+          range={track}
+          lastMovementAt={lastStep?.to.timestampMs}
+          trimmedMinutes={trimmedMinutes}
+          onChange={setTrimmedMinutes}
+        />
+        <FormField
+          control={control}
+          name="notes"
+          label={t('rides.notes.title')}
+          placeholder={t('rides.notes.placeholder')}
+          multiline
+        />
+      </FormBody>
+      <UnsavedChangesGuard hasChanges={isDirty || trimmedMinutes > 0} />
+    </Screen>
+  );
+}
