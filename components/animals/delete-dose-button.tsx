@@ -32,7 +32,7 @@ export function DeleteDoseButton({ dose, horseName, onDelete }: DeleteDoseButton
             date: formatDate(dose.date),
             name: horseName,
           })}
-          confirmLabel={t('animals.dose.delete')}
+          confirmLabel={t('common.delete')}
           onConfirm={onDelete}
           onClose={() => setIsConfirming(false)}
         />

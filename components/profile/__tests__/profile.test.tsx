@@ -1,0 +1,203 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore/lite';
+
+import { adminFirestore } from '@/dev/emulator-admin';
+import { createTestOwner } from '@/dev/testing/animal-fixtures';
+import {
+  createTestHorse,
+  createTestMember,
+  createTestTournament,
+  insertRecord,
+  type TestMember,
+} from '@/dev/testing/fixtures';
+import { renderApp, type RenderedApp } from '@/dev/testing/render-app';
+import { getLocalDate } from '@/domain/dates';
+import { getMemberResource } from '@/services/member-resource';
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openForm(): Promise<RenderedApp & TestMember> {
+  const testMember = await createTestMember();
+  const app = await renderApp({ account: testMember.account, path: '/edit-profile' });
+  await screen.findByLabelText('Zip code');
+  return { ...app, ...testMember };
+}
+
+async function saveField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pressButton('Save');
+}
+
+async function saveZipOffline(): Promise<RenderedApp & TestMember> {
+  const app = await openForm();
+  act(() => app.adapters.setOnline(false));
+  await saveField('Zip code', '50667');
+  await screen.findByText('Mühlenweg 8, 50667 Wermelskirchen');
+  return app;
+}
+
+beforeAll(() => setLogLevel('silent'));
+afterEach(() => jest.restoreAllMocks());
+
+describe('profile', () => {
+  it('counts only this year’s points on the member card', async () => {
+    const { account, member } = await createTestMember();
+    const { tournament } = await createTestTournament({ status: 'finished' });
+    const result = {
+      memberId: member.id,
+      tournamentId: tournament.id,
+      className: 'Trail',
+      placing: 2,
+    };
+    const today = getLocalDate(Date.now());
+    await insertRecord('achievements', { ...result, points: 8.5, date: today });
+    await insertRecord('achievements', { ...result, points: 4, date: today });
+    await insertRecord('achievements', { ...result, points: 30, date: '2020-06-01' });
+
+    await renderApp({ account });
+
+    expect(await screen.findByText('12.5')).toBeVisible();
+  });
+
+  it('tells a lapsed member what that means', async () => {
+    await renderApp({ account: (await createTestMember({ status: 'lapsed' })).account });
+
+    expect(await screen.findByText(/has lapsed, so you can’t enter tournaments/)).toBeVisible();
+  });
+
+  it('opens a horse from its dose banner', async () => {
+    await renderApp({ account: (await createTestOwner()).account });
+
+    await pressButton('Dakota has no influenza dose recorded');
+
+    expect(await screen.findByText('Pedigree')).toBeVisible();
+  });
+
+  it('sums up the horses that need a dose beyond the first', async () => {
+    const { account, member } = await createTestOwner();
+    await createTestHorse(member, { name: 'Rio' });
+    await createTestHorse(member, { name: 'Scout' });
+
+    await renderApp({ account });
+
+    expect(await screen.findByText('2 more horses need an influenza dose')).toBeVisible();
+  });
+
+  it('shows when a badge was awarded', async () => {
+    const { account, member } = await createTestMember();
+    await insertRecord('badges', {
+      memberId: member.id,
+      title: 'Trail',
+      level: 'Gold',
+      awardedOn: '2024-05-04',
+    });
+    await renderApp({ account });
+
+    await pressButton(/^Trail/);
+
+    expect(await screen.findByText('4 May 2024')).toBeOnTheScreen();
+  });
+
+  it('warns about an unsent change before signing out', async () => {
+    await saveZipOffline();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^Not sent yet: 1 change\./)).toBeOnTheScreen();
+  });
+});
+
+describe('edit form', () => {
+  it.each([
+    ['Zip code', '01067', 'zip', '01067'],
+    ['Zip code', '50667 ', 'zip', '50667'],
+    ['Phone', '+49\u00a0221\u00a04710', 'phone', '+49 221 4710'],
+    ['Club', '', 'club', null],
+  ])('saves %s typed as "%s"', async (label, text, field, expected) => {
+    const { member } = await openForm();
+
+    await saveField(label, text);
+
+    const serverMember = adminFirestore.doc(`members/${member.id}`);
+    await waitFor(async () => expect((await serverMember.get()).get(field)).toBe(expected));
+  });
+
+  it('names the allowed characters when the member leaves an invalid phone', async () => {
+    await openForm();
+
+    fireEvent.changeText(screen.getByLabelText('Phone'), '0221/123-45');
+    fireEvent(screen.getByLabelText('Phone'), 'blur');
+
+    expect(await screen.findByText('Use only digits, spaces and “+”.')).toBeVisible();
+  });
+
+  it('shows an error and stays filled when the disk is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { adapters } = await openForm();
+    adapters.storage.isFull = true;
+
+    await saveField('City', 'Köln');
+
+    expect(await screen.findByText(/couldn’t be saved on your phone/)).toBeVisible();
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Köln');
+  });
+
+  it('refetches the record when it opens', async () => {
+    const { account, member } = await createTestMember();
+    await renderApp({ account });
+    await screen.findByText('Updated just now');
+    await screen.findByText('Clara Brandt');
+    await adminFirestore.doc(`members/${member.id}`).update({ city: 'Berlin' });
+
+    await pressButton('Edit contact details');
+
+    expect(await screen.findByDisplayValue('Berlin')).toBeVisible();
+  });
+
+  it('keeps typed text when a refetch changes the record', async () => {
+    const { services, member } = await openForm();
+    fireEvent.changeText(screen.getByLabelText('City'), 'Köln');
+    await adminFirestore.doc(`members/${member.id}`).update({ city: 'Berlin', zip: '10115' });
+
+    const scope = services.memberServices.getState();
+    await act(async () => scope?.cache.refreshData(getMemberResource(scope)));
+
+    expect(await screen.findByDisplayValue('10115')).toBeVisible();
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Köln');
+  });
+});
+
+describe('sync status', () => {
+  it('lists an offline edit with its text', async () => {
+    await saveZipOffline();
+
+    await pressButton('1 change is waiting to sync');
+
+    expect(await screen.findByText('Zip code: 50667')).toBeVisible();
+  });
+
+  it('removes a notice that is dismissed', async () => {
+    const { adapters, member } = await saveZipOffline();
+    await adminFirestore.doc(`members/${member.id}`).update({ zip: '10115' });
+    act(() => adapters.setOnline(true));
+    await pressButton('A change of yours wasn’t saved');
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText('Everything is synced')).toBeVisible();
+  });
+
+  it('reports a stored edit that cannot be read', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { adapters } = await saveZipOffline();
+    for (const key of adapters.storage.values.keys()) {
+      if (key.includes('/edits/')) adapters.storage.values.set(key, '{"id":');
+    }
+
+    await renderApp({ adapters, path: '/sync-status' });
+
+    expect(await screen.findByText(/can’t be read, so it wasn’t sent/)).toBeVisible();
+  });
+});
