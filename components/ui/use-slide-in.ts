@@ -10,7 +10,9 @@ export function useSlideIn(): Animated.Value {
   const [offset] = useState(() => new Animated.Value(START_OFFSET));
 
   useEffect(() => {
+    let isMounted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (!isMounted) return;
       if (isReduced) return offset.setValue(0);
       Animated.timing(offset, {
         toValue: 0,
@@ -19,6 +21,10 @@ export function useSlideIn(): Animated.Value {
         useNativeDriver: HAS_NATIVE_DRIVER,
       }).start();
     });
+    return () => {
+      isMounted = false;
+      offset.stopAnimation();
+    };
   }, [offset]);
 
   return offset;
