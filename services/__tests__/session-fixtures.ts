@@ -11,12 +11,17 @@ export const UNSYNCED_DATA = { cache: false, document: false, reminder: false, u
 /** Signs a new member in, and leaves each kind of data on the phone. */
 export async function signInWithData(app: HeadlessApp): Promise<TestMember> {
   const testMember = await createTestMember();
-  const { session, recorder, documents } = app.services;
+  const { session, recorder, documents, reminders } = app.services;
   await session.signIn(testMember.account);
   const services = app.getMemberServices();
   await services.cache.getFreshData(getMemberResource(services));
   await recorder.start(null, { title: '', body: '' });
-  await app.notifications.schedule(REMINDER, '');
+  await reminders.requestPermission('');
+  await reminders.applyPlan(services.account, {
+    notifications: [REMINDER],
+    unloadedIdPrefixes: [],
+    channelName: '',
+  });
   app.files.fetchFile = async () => new Response(createPdfContent('1'));
   await documents.downloadDocument(createRulebook('1', { public: false }), {
     account: services.account,

@@ -1,20 +1,19 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { Edit } from '@/domain/edits';
 import type { ReminderKind } from '@/domain/reminders';
 import type { MemberServices } from '@/services/member-services';
 import type { RideRecorder } from '@/services/rides/ride-recorder';
+import type { StoredCollection } from '@/services/stored-collection';
 import type { Unsubscribe } from '@/types/adapters';
 
-/** Calls `listener` when `getIds` gains an id. Loading the stored ids does not count. */
-function subscribeToAdditions<State extends { isLoaded: boolean }>(
-  store: StoreApi<State>,
-  getIds: (state: State) => string[],
-  listener: () => void,
+/** Calls `listener` with each item that is added. Loading the stored items does not count. */
+function subscribeToAdditions<Item extends { id: string }>(
+  collection: StoredCollection<Item>,
+  listener: (item: Item) => void,
 ): Unsubscribe {
-  return store.subscribe((state, previous) => {
-    const previousIds = new Set(getIds(previous));
-    if (previous.isLoaded && getIds(state).some((id) => !previousIds.has(id))) listener();
+  return collection.store.subscribe(({ items }, previous) => {
+    if (!previous.isLoaded) return;
+    const previousIds = new Set(previous.items.map(({ id }) => id));
+    items.filter(({ id }) => !previousIds.has(id)).forEach(listener);
   });
 }
 
@@ -29,21 +28,16 @@ export function subscribeToReminderOccasions(
   listener: (kind: ReminderKind) => void,
 ): Unsubscribe {
   const unsubscribers = [
-    subscribeToAdditions(
-      followedTournamentIds.store,
-      ({ value }) => value,
-      () => listener('tournament'),
-    ),
-    subscribeToAdditions(
-      entryDrafts.store,
-      ({ items }) => items.filter(({ wasSent }) => !wasSent).map(({ id }) => id),
-      () => listener('draft'),
-    ),
-    subscribeToAdditions(
-      editQueue.pendingEdits.store,
-      ({ items }) => items.filter(({ edit }) => isInfluenzaDose(edit)).map(({ id }) => id),
-      () => listener('influenza'),
-    ),
+    followedTournamentIds.store.subscribe(({ value }, previous) => {
+      if (previous.isLoaded && value.length > previous.value.length) listener('tournament');
+    }),
+    subscribeToAdditions(entryDrafts, ({ wasSent }) => {
+      // A submission also stores a draft, until the server answers.
+      if (!wasSent) listener('draft');
+    }),
+    subscribeToAdditions(editQueue.pendingEdits, ({ edit }) => {
+      if (isInfluenzaDose(edit)) listener('influenza');
+    }),
     recorder.store.subscribe((state, previous) => {
       if (previous.phase === 'idle' && state.phase === 'recording') listener('ride');
     }),

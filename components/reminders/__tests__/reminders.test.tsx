@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   createTestHorse,
@@ -11,6 +12,7 @@ import { createTestAdapters, type TestAdapters } from '@/dev/testing/test-adapte
 import type { Horse } from '@/domain/animals';
 import { getLocalDate, HOUR_MS } from '@/domain/dates';
 import type { PermissionState } from '@/types/adapters';
+import { DRAFTS_PATH } from '@/utils/reminder-notification';
 
 const OFFER_TITLE = 'Would you like a reminder?';
 const DOSE_TITLES = [
@@ -46,6 +48,13 @@ async function followNewTournament({ services }: RenderedApp): Promise<void> {
   const { tournament } = await createTestTournament();
   const followedIds = services.memberServices.getState()?.followedTournamentIds;
   await act(() => followedIds?.updateValue((ids) => [...ids, tournament.id]));
+}
+
+async function runPastOfferDelay(action: () => Promise<void>): Promise<void> {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  await action();
+  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  jest.useRealTimers();
 }
 
 describe('the schedule', () => {
@@ -104,6 +113,16 @@ describe('a tap', () => {
     expect(await screen.findByText('DE 441410987615')).toBeVisible();
   });
 
+  it.each(['/', '/settings'])('on a draft reminder opens My entries from %s', async (path) => {
+    const { adapters } = await launch('granted', path);
+    await expectTitles(adapters, DOSE_TITLES);
+
+    act(() => adapters.notifications.tapNotification(DRAFTS_PATH));
+
+    expect(await screen.findByRole('tab', { name: 'My entries', selected: true })).toBeVisible();
+    expect(router.canDismiss()).toBe(false);
+  });
+
   it('that launched the app opens the horse', async () => {
     const { adapters, horse } = await launch('granted');
     jest.spyOn(adapters.notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
@@ -140,15 +159,25 @@ describe('the permission', () => {
     const app = await launch('undetermined');
     await followNewTournament(app);
     fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
-    await renderApp({ adapters: app.adapters }).then(async (restarted) => {
-      jest.useFakeTimers({ advanceTimers: true });
-      await followNewTournament(restarted);
-    });
+    const restartedApp = await renderApp({ adapters: app.adapters });
 
-    await act(() => jest.advanceTimersByTimeAsync(5_000));
-    jest.useRealTimers();
+    await runPastOfferDelay(() => followNewTournament(restartedApp));
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  it('is explained for a ride only after the member has left the live screen', async () => {
+    const { services } = await launch('undetermined', '/ride');
+    await screen.findByRole('button', { name: /^Start/ });
+    await runPastOfferDelay(async () => {
+      await act(() => services.recorder.start(null, { title: '', body: '' }));
+      act(() => router.navigate('/recording'));
+    });
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+
+    act(() => router.back());
+
+    expect(await screen.findByText(/Forgot to stop\?/)).toBeVisible();
   });
 
   it('is explained when a kind is switched on', async () => {

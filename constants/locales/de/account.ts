@@ -44,7 +44,7 @@ export const account: TranslationOf<typeof english> = {
   },
   changeEmail: {
     action: 'Anmelde-E-Mail',
-    title: 'Ändere deine Anmelde-E-Mail',
+    title: 'Neue E-Mail zum Anmelden',
     message:
       'Du meldest dich mit {{email}} an. Die Kontakt-E-Mail in deinem Profil bleibt, wie sie ist.',
     newEmail: 'Neue E-Mail',

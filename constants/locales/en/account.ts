@@ -39,7 +39,7 @@ export const account = {
   },
   changeEmail: {
     action: 'Sign-in e-mail',
-    title: 'Change your sign-in e-mail',
+    title: 'New sign-in e-mail',
     message: 'You sign in with {{email}}. The contact e-mail in your profile stays as it is.',
     newEmail: 'New e-mail',
     submit: 'Send confirmation link',

@@ -19,8 +19,9 @@ export const reminders = {
     },
     ride: {
       title: 'Long rides',
-      description: 'When a ride is still recording after 8 hours',
-      offer: 'Forgot to stop? Concho can tell you when a ride is still recording after 8 hours.',
+      description: 'If still recording after 8 hours',
+      offer:
+        'Forgot to stop? Concho can tell you when a ride is still recording after 8\u00a0hours.',
     },
   },
   permission: {
