@@ -9,8 +9,39 @@ import { splitDuration, useRideFormatters } from '@/hooks/rides/use-ride-formatt
 
 import { MonthChart } from './month-chart';
 
-const UNKNOWN_VALUE = '–';
 const EMPTY_MONTHS = new Array<number>(12).fill(0);
+
+function BonusTotals({ summary }: { summary: YearSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useRideFormatters();
+  const bonusSeconds = summary.bonusMinutes * 60;
+  const { hours, minutes } = splitDuration(bonusSeconds);
+  const rideCount = t('rides.year.rideCount', { count: summary.rideCount });
+
+  return (
+    <Row wrap gap="xs" align="baseline" justify="space-between">
+      <Row
+        accessible
+        role="img"
+        aria-label={formatDuration(bonusSeconds)}
+        gap="xs"
+        align="baseline"
+      >
+        <AppText variant="display">{hours}</AppText>
+        <AppText variant="bodyStrong" color="muted">
+          {t('rides.units.hours')}
+        </AppText>
+        <AppText variant="display">{String(minutes).padStart(2, '0')}</AppText>
+        <AppText variant="bodyStrong" color="muted">
+          {t('rides.units.minutes')}
+        </AppText>
+      </Row>
+      <AppText variant="caption" color="muted">
+        {`${rideCount} · ${formatDistance(summary.distanceM)}`}
+      </AppText>
+    </Row>
+  );
+}
 
 /** `summary` is `null` while the year's rides are not known. */
 export function BonusHero({
@@ -21,28 +52,19 @@ export function BonusHero({
   summary: YearSummary | null;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDistance } = useRideFormatters();
-  const duration = summary && splitDuration(summary.bonusMinutes * 60);
-
   return (
     <HeroCard>
       <Column gap="xs">
         <AppText variant="overline" color="muted" role="heading">
           {t('rides.year.bonusHours', { year })}
         </AppText>
-        <Row wrap gap="xs" align="baseline" justify="space-between">
-          <AppText variant="display">
-            {duration?.hours ?? UNKNOWN_VALUE}
-            <AppText variant="bodyStrong" color="muted">{` ${t('rides.units.hours')} `}</AppText>
-            {duration?.minutes ?? UNKNOWN_VALUE}
-            <AppText variant="bodyStrong" color="muted">{` ${t('rides.units.minutes')}`}</AppText>
+        {summary ? (
+          <BonusTotals summary={summary} />
+        ) : (
+          <AppText aria-hidden variant="display" color="muted">
+            –
           </AppText>
-          {summary && (
-            <AppText variant="caption" color="muted">
-              {`${t('rides.year.rideCount', { count: summary.rideCount })} · ${formatDistance(summary.distanceM)}`}
-            </AppText>
-          )}
-        </Row>
+        )}
       </Column>
       <MonthChart year={year} minutesByMonth={summary?.bonusMinutesByMonth ?? EMPTY_MONTHS} />
     </HeroCard>

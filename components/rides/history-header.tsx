@@ -24,6 +24,8 @@ export function HistoryHeader({
   const { t } = useTranslation();
   const [isShowingHorses, setIsShowingHorses] = useState(false);
   const summary = summarizeYear(history.data?.filter((ride) => !ride.refusal) ?? [], year);
+  // Totals that grew month by month during the first load would look like wrong ones.
+  const hasTotals = history.data !== undefined && (history.isComplete || history.error !== null);
   const hasNeverRidden = history.data?.length === 0 && history.years.length === 1;
   const horsesAction = { label: t('rides.year.byHorse'), onPress: () => setIsShowingHorses(true) };
 
@@ -36,18 +38,18 @@ export function HistoryHeader({
           message={t('rides.history.emptyMessage')}
         />
       ) : (
-        <BonusHero year={year} summary={history.data ? summary : null} />
+        <BonusHero year={year} summary={hasTotals ? summary : null} />
       )}
       <RideStarter />
       <UnreadableNotice />
-      {history.data && history.error && !history.isComplete && (
+      {hasTotals && !history.isComplete && (
         <Banner tone="muted" message={t('rides.year.incomplete')} />
       )}
       {!hasNeverRidden && (
         <SectionHeader
           icon="time"
           title={t('rides.history.title')}
-          action={summary.rideCount > 0 ? horsesAction : undefined}
+          action={hasTotals && summary.rideCount > 0 ? horsesAction : undefined}
         />
       )}
       {isShowingHorses && (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { SPACING } from '@/constants/theme';
 import { useAdapters, useAppServices } from '@/context/services-context';
 import type { LocationFlow } from '@/hooks/rides/use-location-flow';
 import { useIsLongRidePromptDue } from '@/hooks/rides/use-long-ride-prompt';
@@ -62,4 +63,4 @@ export function LiveControls({ phase, startedAt, resumeFlow }: LiveControlsProps
   );
 }
 
-const styles = StyleSheet.create({ control: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ control: { flex: 1, paddingHorizontal: SPACING.xs } });

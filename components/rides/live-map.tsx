@@ -30,7 +30,7 @@ export function LiveMap({ isRecording, ...mapProps }: LiveMapProps): ReactNode {
           <Column
             gap="sm"
             align="center"
-            style={[styles.hint, { backgroundColor: colors.surface }]}
+            style={[styles.hint, { backgroundColor: colors.surface, borderColor: colors.border }]}
           >
             <IconTile icon="locate" />
             <AppText variant="caption" color="muted" align="center">
@@ -45,5 +45,5 @@ export function LiveMap({ isRecording, ...mapProps }: LiveMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  hint: { maxWidth: '70%', padding: SPACING.lg, borderRadius: RADIUS.card },
+  hint: { maxWidth: '70%', padding: SPACING.lg, borderWidth: 1, borderRadius: RADIUS.card },
 });

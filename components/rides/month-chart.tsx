@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme-context';
 import { addMonths } from '@/domain/dates';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
@@ -58,7 +58,7 @@ export function MonthChart({ year, minutesByMonth }: MonthChartProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 6 },
+  chart: { gap: 6, minHeight: MAX_BAR_HEIGHT + SPACING.xs + TYPOGRAPHY.tab.lineHeight },
   bar: { borderRadius: SPACING.xs },
   empty: { opacity: 0.25 },
 });

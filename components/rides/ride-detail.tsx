@@ -28,7 +28,7 @@ function RideHeading({ ride }: { ride: HistoryRide }): ReactNode {
   return (
     <Column gap="xs">
       <AppText variant="hero" role="heading">
-        {formatDate(ride.startedAt, 'longWeekdayDayMonth')}
+        {formatDate(ride.startedAt, 'longDate')}
       </AppText>
       <Row wrap gap="xs" justify="space-between">
         <AppText color="muted">{horseName ? `${timeRange} · ${horseName}` : timeRange}</AppText>

@@ -64,18 +64,18 @@ export function RideSummaryScreen({
           <Banner tone="warning" message={t(`rides.summary.stopReason.${stopReason}`)} />
         )}
         <RideOverview route={getMapRoute(trimmedTrack, analysis)} totals={analysis.totals} />
-        <TrimControl
-          range={track}
-          lastMovementAt={lastStep?.to.timestampMs}
-          trimmedMinutes={trimmedMinutes}
-          onChange={setTrimmedMinutes}
-        />
         <FormField
           control={control}
           name="notes"
           label={t('rides.notes.title')}
           placeholder={t('rides.notes.placeholder')}
           multiline
+        />
+        <TrimControl
+          range={track}
+          lastMovementAt={lastStep?.to.timestampMs}
+          trimmedMinutes={trimmedMinutes}
+          onChange={setTrimmedMinutes}
         />
       </FormBody>
       <UnsavedChangesGuard hasChanges={isDirty || trimmedMinutes > 0} />

@@ -17,9 +17,9 @@ import type { EncodedTrack } from '@/domain/rides/track-encoding';
 import type { AccountScope } from '@/services/data-scope';
 import { compareAndWrite } from '@/services/edits/compare-and-write';
 import { RemoteError } from '@/services/remote-error';
-import type { StoredCollection } from '@/services/stored-collection';
 import { logWarning } from '@/utils/logger';
 
+import type { LocalRideCollection } from './local-ride-collection';
 import { cacheRide, cacheRideNotes, refreshRideTotals, removeCachedRide } from './ride-cache';
 import type { TrackStore } from './track-store';
 
@@ -27,7 +27,7 @@ import type { TrackStore } from './track-store';
 export class RideEditSender {
   constructor(
     private readonly scope: AccountScope,
-    private readonly localRides: StoredCollection<LocalRide>,
+    private readonly localRides: LocalRideCollection,
     private readonly tracks: TrackStore,
   ) {}
 
@@ -42,7 +42,7 @@ export class RideEditSender {
     if ((await this.localRides.getState()).unreadableIds.includes(rideId)) return;
     const localRide = await this.localRides.getItem(rideId);
     if (localRide) {
-      await this.uploadRide(localRide).catch((error: unknown) => this.keepRide(localRide, error));
+      await this.uploadRide(localRide).catch((error: unknown) => this.storeRefusal(rideId, error));
       await this.localRides.removeItem(rideId);
     }
     await this.tracks.removeLocalTrack(rideId);
@@ -58,11 +58,11 @@ export class RideEditSender {
     await refreshRideTotals(scope, ride.startedAt);
   }
 
-  /** Stores the reason of a refusal with `ride`, and rethrows `error` for the edit queue. */
-  private async keepRide(ride: LocalRide, error: unknown): Promise<never> {
+  /** Stores the reason of a refusal with the ride, and rethrows `error` for the edit queue. */
+  private async storeRefusal(rideId: string, error: unknown): Promise<never> {
     if (error instanceof RemoteError && error.kind === 'refused') {
       const refusal = rideRefusalSchema.safeParse(error.details).data?.reason ?? 'other';
-      await this.localRides.putItem({ ...ride, refusal });
+      await this.localRides.updateRide(rideId, { refusal });
     }
     throw error;
   }
@@ -79,11 +79,7 @@ export class RideEditSender {
 
   private async sendNotes(edit: RideNotesEdit): Promise<EditOutcome> {
     // The upload was ahead in the queue, so a ride that is still local has been refused.
-    const localRide = await this.localRides.getItem(edit.rideId);
-    if (localRide) {
-      await this.localRides.putItem({ ...localRide, notes: edit.after });
-      return 'applied';
-    }
+    if (await this.localRides.updateRide(edit.rideId, { notes: edit.after })) return 'applied';
     const { outcome, record } = await compareAndWrite(this.scope.backend, {
       path: `rides/${edit.rideId}`,
       schema: rideSchema.pick({ notes: true }),

@@ -2,12 +2,11 @@ import pLimit, { type Limit } from 'p-limit';
 import { z } from 'zod';
 
 import type { EditOutcome } from '@/domain/edits';
-import { localRideSchema, type LocalRide } from '@/domain/rides/history';
 import type { RideEdit } from '@/domain/rides/ride-edits';
 import type { AccountScope } from '@/services/data-scope';
-import { StoredCollection } from '@/services/stored-collection';
 import { StoredValue } from '@/services/stored-value';
 
+import { LocalRideCollection } from './local-ride-collection';
 import { RideEditSender } from './ride-edit-sender';
 import { TrackStore } from './track-store';
 
@@ -19,7 +18,7 @@ const rideSettingsSchema = z.object({
 export type RideSettings = z.infer<typeof rideSettingsSchema>;
 
 export interface RideServices {
-  localRides: StoredCollection<LocalRide>;
+  localRides: LocalRideCollection;
   tracks: TrackStore;
   settings: StoredValue<RideSettings>;
   /** Keeps two callers from queueing the same upload. */
@@ -28,7 +27,7 @@ export interface RideServices {
 }
 
 export function createRideServices(scope: AccountScope): RideServices {
-  const localRides = new StoredCollection(scope.storage.createScope('localRides'), localRideSchema);
+  const localRides = new LocalRideCollection(scope.storage);
   const tracks = new TrackStore(scope);
   const sender = new RideEditSender(scope, localRides, tracks);
   return {

@@ -57,10 +57,8 @@ export async function retryRideUpload(
   rideId: string,
   changes: Partial<Pick<LocalRide, 'horseId'>> = {},
 ): Promise<void> {
-  const ride = await services.rides.localRides.getItem(rideId);
-  if (!ride) return;
   await dismissRideNotices(services, rideId);
-  await services.rides.localRides.putItem({ ...ride, ...changes, refusal: null });
+  await services.rides.localRides.updateRide(rideId, { ...changes, refusal: null });
   await queueMissingUploads(services);
 }
 

@@ -107,7 +107,6 @@ export const rides: TranslationOf<typeof english> = {
     title: 'Reitest du noch?',
     message:
       'Dieser Ausritt hat vor {{duration}} begonnen. Falls du das Stoppen vergessen hast, kannst du das Ende vor dem Speichern kürzen.',
-    notification: 'Dein Ausritt läuft seit über 8 Stunden.',
     continue: 'Ja, ich reite noch',
     stop: 'Nein, Ausritt beenden',
   },
@@ -146,7 +145,7 @@ export const rides: TranslationOf<typeof english> = {
   trim: {
     title: 'Stoppen vergessen?',
     hint: 'Ziehe den Regler, um das Ende zu kürzen.',
-    trimmed: 'Die letzten {{duration}} werden nicht gespeichert.',
+    trimmed: 'Um {{duration}} gekürzt.',
     endsAt: 'Ende um {{time}}',
     slider: 'Ende des Ausritts',
     earlier: 'Eine Minute früher',

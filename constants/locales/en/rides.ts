@@ -102,7 +102,6 @@ export const rides = {
     title: 'Are you still riding?',
     message:
       'This ride started {{duration}} ago. If you forgot to stop it, you can trim the end before saving.',
-    notification: 'Your ride has been running for over 8 hours.',
     continue: 'Yes, still riding',
     stop: 'No, stop the ride',
   },
@@ -138,7 +137,7 @@ export const rides = {
   trim: {
     title: 'Forgot to stop?',
     hint: 'Drag to trim the end of the ride.',
-    trimmed: 'The last {{duration}} won’t be saved.',
+    trimmed: 'Shortened by {{duration}}.',
     endsAt: 'Ends at {{time}}',
     slider: 'End of the ride',
     earlier: 'One minute earlier',

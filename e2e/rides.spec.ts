@@ -1,0 +1,116 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { adminFirestore } from '@/dev/emulator-admin';
+import { createTestHorse, createTestMember } from '@/dev/testing/fixtures';
+
+import type { AppDriver } from './support/app-driver';
+import {
+  openRideTab,
+  rideMinutes,
+  setLocationAccess,
+  startRide,
+  stopAndSaveRide,
+} from './support/rides';
+import { test } from './support/test';
+
+/** Returns the id of the new member. */
+async function signInToRideTab(app: AppDriver): Promise<string> {
+  const { account, member } = await createTestMember();
+  await createTestHorse(member);
+  await app.signIn(account);
+  await openRideTab(app);
+  await expect(app.getButton('Horse: Dakota')).toBeVisible();
+  return member.id;
+}
+
+async function getServerBonusMinutes(memberId: string): Promise<number[]> {
+  const { docs } = await adminFirestore.collection('rides').where('memberId', '==', memberId).get();
+  return docs.map((ride) => ride.get('bonusMinutes'));
+}
+
+test('check 8: a ride of 10 moving minutes is listed with 0 bonus minutes', async ({ app }) => {
+  const memberId = await signInToRideTab(app);
+  await startRide(app);
+
+  await rideMinutes(app, 10);
+  await stopAndSaveRide(app);
+
+  await expect(app.getButton(/Dakota 0 min .* km · 10 min Synced/)).toBeVisible();
+  expect(await getServerBonusMinutes(memberId)).toEqual([0]);
+});
+
+test('check 9: an offline ride is local, and then synced with 20 bonus minutes', async ({
+  app,
+}) => {
+  const memberId = await signInToRideTab(app);
+  await app.setAirplaneMode(true);
+  await startRide(app);
+  await rideMinutes(app, 20);
+  await stopAndSaveRide(app);
+  await expect(app.getButton(/Dakota .* Local/)).toBeVisible();
+
+  await app.setAirplaneMode(false);
+
+  await expect(app.getButton(/Dakota \+20 min .* Synced/)).toBeVisible();
+  expect(await getServerBonusMinutes(memberId)).toEqual([20]);
+});
+
+test('check 10: denied permission disables Start and links to settings', async ({ app }) => {
+  await app.signIn((await createTestMember()).account);
+  await setLocationAccess(app, 'denied');
+
+  await openRideTab(app);
+
+  await expect(app.getText('Location access is off')).toBeVisible();
+  await expect(app.getButton('Start ride')).toBeDisabled();
+  await app.getButton('Open settings').click();
+  await expect(app.controls).toContainText('Opened the app’s system settings');
+});
+
+test('crash recovery: an interrupted ride is offered at launch and resumes as one ride', async ({
+  app,
+  page,
+}) => {
+  const memberId = await signInToRideTab(app);
+  await startRide(app);
+  await rideMinutes(app, 10);
+  await expect(app.getText(/^10 of 15 moving minutes/)).toBeVisible();
+
+  await page.goto('/');
+  await expect(app.getText('Your ride was interrupted')).toBeVisible();
+  await app.getButton('Resume').click();
+  await rideMinutes(app, 10);
+  await stopAndSaveRide(app);
+
+  await expect(app.getButton(/Dakota \+20 min .* Synced/)).toBeVisible();
+  expect(await getServerBonusMinutes(memberId)).toEqual([20]);
+});
+
+test('after 8 hours the app asks, and the forgotten end can be trimmed', async ({ app }) => {
+  await signInToRideTab(app);
+  await startRide(app);
+  await rideMinutes(app, 20);
+
+  await app.controls.getByRole('button', { name: 'Skip 8 hours' }).click();
+  await app.getButton('No, stop the ride').click();
+  await app.getButton(/^End at the last movement/).click();
+
+  await expect(app.getText(/^Shortened by (7 h 59|8 h 00) min/)).toBeVisible();
+  await expect(app.getText('20 bonus minutes')).toBeVisible();
+});
+
+test('a saved ride exports as GPX while offline', async ({ app, page }) => {
+  await signInToRideTab(app);
+  await app.setAirplaneMode(true);
+  await startRide(app);
+  await rideMinutes(app, 1);
+  await stopAndSaveRide(app);
+  await app.getButton(/Dakota .* Local/).click();
+
+  const download = page.waitForEvent('download');
+  await app.getButton('Export GPX').click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('<trkpt lat="51.11');
+});
