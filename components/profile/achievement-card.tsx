@@ -58,7 +58,7 @@ export function AchievementCard({ achievement }: { achievement: Achievement }): 
           <Row gap="sm" align="baseline" justify="space-between">
             <AppText variant="bodyStrong">{className}</AppText>
             <AppText variant="label" style={styles.points}>
-              {t('profile.achievements.points', { points: formatNumber(points) })}
+              {t('profile.achievements.points', { count: points, points: formatNumber(points) })}
             </AppText>
           </Row>
           {tournament && (

@@ -10,13 +10,17 @@ import { useFormatters } from '@/hooks/use-formatters';
 export function AchievementYearHeading({ group }: { group: AchievementYear }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const points = t('profile.achievements.points', {
+    count: group.totalPoints,
+    points: formatNumber(group.totalPoints),
+  });
   return (
     <Row gap="sm" align="baseline" justify="space-between">
       <GroupHeading title={String(group.year)} />
       <AppText variant="caption" color="muted">
         {t('profile.achievements.yearSummary', {
           count: group.achievements.length,
-          points: formatNumber(group.totalPoints),
+          points,
         })}
       </AppText>
     </Row>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, UseFormSetFocus } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { FormField, type FormFieldProps } from '@/components/ui/form-field';
 import type { ProfileFormInput, ProfileFormValues } from '@/domain/profile-form';
@@ -41,7 +42,7 @@ export function ContactFields({ control, setFocus, onSubmit }: ContactFieldsProp
       <FormField {...getFieldProps('zip', 'city')} autoComplete="postal-code" inputMode="numeric" />
       <FormField
         {...getFieldProps('city', 'phone')}
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         autoCapitalize="words"
       />

@@ -52,6 +52,7 @@ screenTest('profile of a lapsed member with long names', async ({ app, page, cap
   });
   await app.signIn(account);
   await expect(app.getText(t('profile.badges.empty'))).toBeVisible();
+  await expect(app.getText('–')).toBeHidden();
   await captureScreen('profile-lapsed');
 
   await app.getButton(t('account.signOut')).evaluate((button) => button.scrollIntoView());
@@ -76,6 +77,7 @@ screenTest('profile that does not load', async ({ app, page, captureScreen }) =>
   await captureScreen('profile-section-error');
 
   await signOut(app);
+  await app.repairBackend();
   const { account } = await createTestMember();
   // Sign-in reads the member record once to confirm the link; the profile's read is the second.
   let memberReadCount = 0;

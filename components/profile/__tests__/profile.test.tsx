@@ -38,6 +38,20 @@ async function saveZipOffline(): Promise<RenderedApp & TestMember> {
   return app;
 }
 
+async function launchWithDraft(): Promise<void> {
+  const { tournament, trail } = await createTestTournament({ name: 'Spring Cup' });
+  const { services } = await renderApp({ account: (await createTestMember()).account });
+  const draft = {
+    id: 'draft',
+    tournament,
+    horseId: 'dakota',
+    horseName: 'Dakota',
+    classes: [trail],
+    wasSent: false,
+  };
+  await act(async () => services.memberServices.getState()?.entryDrafts.putItem(draft));
+}
+
 beforeAll(() => setLogLevel('silent'));
 afterEach(() => jest.restoreAllMocks());
 
@@ -85,6 +99,32 @@ describe('profile', () => {
     expect(await screen.findByText('2 more horses need an influenza dose')).toBeVisible();
   });
 
+  it('points to an unsent draft', async () => {
+    await launchWithDraft();
+
+    expect(
+      await screen.findByText('Your entry for Spring Cup hasn’t been submitted'),
+    ).toBeVisible();
+  });
+
+  it('names the next tournament that the member has entered', async () => {
+    const { account, member, horse } = await createTestOwner();
+    const { tournament, trail } = await createTestTournament({ name: 'Spring Cup' });
+    await insertRecord('entries', {
+      memberId: member.id,
+      horseId: horse.id,
+      tournamentId: tournament.id,
+      classIds: [trail.id],
+      totalCents: 2500,
+      status: 'confirmed',
+      submittedAt: new Date(),
+    });
+
+    await renderApp({ account });
+
+    expect(await screen.findByText(/^Next up: Spring Cup, /)).toBeVisible();
+  });
+
   it('shows when a badge was awarded', async () => {
     const { account, member } = await createTestMember();
     await insertRecord('badges', {
@@ -106,6 +146,14 @@ describe('profile', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByText(/^Not sent yet: 1 change\./)).toBeOnTheScreen();
+  });
+
+  it('warns about a draft before signing out', async () => {
+    await launchWithDraft();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^Not sent yet: 1 draft entry\./)).toBeOnTheScreen();
   });
 });
 
@@ -176,6 +224,17 @@ describe('sync status', () => {
     await pressButton('1 change is waiting to sync');
 
     expect(await screen.findByText('Zip code: 50667')).toBeVisible();
+  });
+
+  it('says that the changes are safe when Sync now fails', async () => {
+    const { adapters } = await saveZipOffline();
+    await pressButton('1 change is waiting to sync');
+    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
+    act(() => adapters.setOnline(true));
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByText(/^Couldn’t sync\. Your changes are safe/)).toBeVisible();
   });
 
   it('removes a notice that is dismissed', async () => {

@@ -66,9 +66,10 @@ export const profile: TranslationOf<typeof english> = {
     title: 'Erfolge',
     showAllLabel: 'Alle {{count}} Platzierungen anzeigen',
     place: 'Platz',
-    points: '{{points}} Pkt.',
-    yearSummary_one: '1 Platzierung · {{points}} Pkt.',
-    yearSummary_other: '{{count}} Platzierungen · {{points}} Pkt.',
+    points_one: '1 Pkt.',
+    points_other: '{{points}} Pkt.',
+    yearSummary_one: '1 Platzierung · {{points}}',
+    yearSummary_other: '{{count}} Platzierungen · {{points}}',
     emptyTitle: 'Noch keine Platzierungen',
     empty:
       'Deine Platzierungen erscheinen hier, sobald die Geschäftsstelle die Ergebnisse eingetragen hat.',
