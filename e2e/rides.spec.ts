@@ -98,7 +98,22 @@ test('after 8 hours the app asks, and the forgotten end can be trimmed', async (
   await app.getButton(/^End at the last movement/).click();
 
   await expect(app.getText(/^Shortened by (7 h 59|8 h 00) min/)).toBeVisible();
-  await expect(app.getText('20 bonus minutes')).toBeVisible();
+  await app.getButton('Save ride').click();
+  await expect(app.getButton(/Dakota \+20 min/)).toBeVisible();
+});
+
+test('the route can be dragged away and recentred', async ({ app, page }) => {
+  await signInToRideTab(app);
+  await startRide(app);
+  const map = page.getByRole('img', { name: 'Map of the route' });
+  const positionMarker = map.locator('circle').last();
+  await expect(positionMarker).toBeInViewport();
+
+  await map.dragTo(map, { sourcePosition: { x: 380, y: 200 }, targetPosition: { x: 10, y: 200 } });
+  await expect(positionMarker).not.toBeInViewport();
+
+  await app.getButton('Recentre the map').click();
+  await expect(positionMarker).toBeInViewport();
 });
 
 test('a saved ride exports as GPX while offline', async ({ app, page }) => {

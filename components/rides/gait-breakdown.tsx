@@ -32,9 +32,9 @@ export function GaitBreakdown({ analysis }: { analysis: TrackAnalysis }): ReactN
             <View key={gait} style={[styles.mark, { flexGrow: seconds, backgroundColor }]} />
           ))}
       </Row>
-      <Row gap="sm" align="flex-start">
+      <Row wrap gap="md" justify="space-between">
         {gaits.map(({ gait, seconds, backgroundColor }) => (
-          <Column key={gait} fill accessible>
+          <Column key={gait} accessible>
             <Row gap="xs">
               <View style={[styles.mark, { backgroundColor }]} />
               <AppText variant="caption" color="muted">

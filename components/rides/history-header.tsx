@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section';
 import { summarizeYear } from '@/domain/rides/bonus-year';
@@ -10,6 +9,7 @@ import type { RideHistory } from '@/hooks/rides/use-ride-history';
 
 import { BonusHero } from './bonus-hero';
 import { HorseTotalsSheet } from './horse-totals-sheet';
+import { RideFacts, RideIntro } from './ride-intro';
 import { RideStarter } from './ride-starter';
 import { UnreadableNotice } from './unreadable-notice';
 
@@ -32,11 +32,7 @@ export function HistoryHeader({
   return (
     <Column gap="md">
       {hasNeverRidden ? (
-        <EmptyState
-          icon="navigate"
-          title={t('rides.history.emptyTitle')}
-          message={t('rides.history.emptyMessage')}
-        />
+        <RideIntro />
       ) : (
         <BonusHero year={year} summary={hasTotals ? summary : null} />
       )}
@@ -45,7 +41,9 @@ export function HistoryHeader({
       {hasTotals && !history.isComplete && (
         <Banner tone="muted" message={t('rides.year.incomplete')} />
       )}
-      {!hasNeverRidden && (
+      {hasNeverRidden ? (
+        <RideFacts />
+      ) : (
         <SectionHeader
           icon="time"
           title={t('rides.history.title')}

@@ -42,8 +42,8 @@ export function HistoryRow({ ride, horseName, today }: HistoryRowProps): ReactNo
     <Card style={styles.card} onPress={() => router.push(getRideRoute(getRideReference(ride)))}>
       <RouteThumbnail points={ride.points} />
       <Column fill gap="xs">
-        <Row gap="sm">
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Row gap="sm" align="flex-start">
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {horseName ? `${day} · ${horseName}` : day}
           </AppText>
           <AppText variant="bodyStrong" color={isCredited ? 'text' : 'muted'} style={styles.bonus}>

@@ -23,6 +23,8 @@ import { SketchLegend } from './sketch-legend';
 import { SketchRoute } from './sketch-route';
 
 const FRAME_PADDING = 36;
+/** A panel that leaves less than this covers part of the route, which would otherwise be a dot. */
+const MIN_FRAME_HEIGHT = 80;
 const MIN_GRID_SPACING = 52;
 
 export type RouteSketchProps = Omit<RouteMapProps, 'colorScheme' | 'routeColor'>;
@@ -38,11 +40,12 @@ export function RouteSketch(props: RouteSketchProps): ReactNode {
   const [size, handleLayout] = useViewSize();
   const [freeCamera, setFreeCamera] = useState<RouteCamera | null>(null);
   const lines = getRouteOffsets(segments);
+  const uncoveredHeight = size.height - insets.top - insets.bottom;
   const frame = {
     left: FRAME_PADDING,
     top: insets.top + FRAME_PADDING,
     width: size.width - 2 * FRAME_PADDING,
-    height: size.height - insets.top - insets.bottom - 2 * FRAME_PADDING,
+    height: Math.max(MIN_FRAME_HEIGHT, uncoveredHeight - 2 * FRAME_PADDING),
   };
   const camera = cameraMode === 'free' && freeCamera ? freeCamera : fitCamera(lines, frame);
   const scaleM = roundUpToScaleStep(MIN_GRID_SPACING * camera.metresPerPoint);

@@ -27,6 +27,7 @@ async function signInWithRides(app: AppDriver): Promise<void> {
   );
   await app.signIn(account);
   await openRideTab(app);
+  await expect(app.getButton(app.t('rides.horse.selected', { name: 'Dakota' }))).toBeVisible();
 }
 
 async function scrollToEnd(app: AppDriver, buttonName: string): Promise<void> {

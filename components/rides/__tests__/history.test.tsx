@@ -7,6 +7,7 @@ import { PathBuilder } from '@/dev/rides/path-builder';
 import { createSignedInBackend } from '@/dev/testing/clients';
 import { createTestHorse, createTestMember, type TestMember } from '@/dev/testing/fixtures';
 import { renderApp, type RenderedApp } from '@/dev/testing/render-app';
+import { createTestAdapters, type TestAdapters } from '@/dev/testing/test-adapters';
 import { getBonusYear, getBonusYearStart } from '@/domain/rides/bonus-year';
 import { syncRideResultSchema, type Ride } from '@/domain/rides/ride';
 import { buildContinuousTrack, type Track } from '@/domain/rides/track';
@@ -15,9 +16,11 @@ import { saveRide } from '@/services/rides/saved-rides';
 
 const THIS_YEAR = getBonusYear(Date.now());
 
+let adapters: TestAdapters;
 let rider: TestMember;
 
 beforeEach(async () => {
+  adapters = createTestAdapters();
   rider = await createTestMember();
 });
 
@@ -40,7 +43,7 @@ async function uploadRide(year = THIS_YEAR, horseId: string | null = null): Prom
 }
 
 function openRideTab(): Promise<RenderedApp> {
-  return renderApp({ path: '/ride', account: rider.account });
+  return renderApp({ path: '/ride', account: rider.account, adapters });
 }
 
 async function press(name: string | RegExp): Promise<void> {
@@ -91,11 +94,10 @@ describe('the history', () => {
 });
 
 describe('the detail', () => {
-  async function openDetail(): Promise<RenderedApp> {
-    const app = await openRideTab();
+  async function openDetail(): Promise<void> {
+    await openRideTab();
     await press(/3\.6 km/);
     await screen.findByText('Estimated from speed');
-    return app;
   }
 
   it('splits the time by gait', async () => {
@@ -109,7 +111,7 @@ describe('the detail', () => {
 
   it('shows the totals offline when the track is not on the phone', async () => {
     await uploadRide(THIS_YEAR - 1);
-    const { adapters } = await openRideTab();
+    await openRideTab();
     await press(String(THIS_YEAR));
     fireEvent.press(await screen.findByRole('radio', { name: String(THIS_YEAR - 1) }));
     await screen.findByText('+30 min');
@@ -123,7 +125,7 @@ describe('the detail', () => {
 
   it('marks notes that were edited offline as pending', async () => {
     await uploadRide();
-    const { adapters } = await openDetail();
+    await openDetail();
     adapters.setOnline(false);
 
     await press('Add notes');
@@ -136,7 +138,7 @@ describe('the detail', () => {
 
   it('shares the track as a GPX file', async () => {
     await uploadRide();
-    const { adapters } = await openDetail();
+    await openDetail();
 
     await press('Export GPX');
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { PathBuilder } from '@/dev/rides/path-builder';
@@ -42,7 +42,8 @@ async function ride(movingMinutes: number, standingMinutes = 0): Promise<void> {
 }
 
 function returnToForeground(): void {
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  act(() => subscriptions.forEach(([, listener]) => listener('active')));
 }
 
 describe('before a ride', () => {
@@ -118,7 +119,9 @@ describe('during a ride', () => {
 
     await ride(10, 1);
 
-    expect(await screen.findByText(/^10 of 15 moving minutes/)).toBeVisible();
+    expect(
+      await screen.findByRole('progressbar', { name: /^10 of 15 moving minutes/ }),
+    ).toBeVisible();
   });
 
   it('follows the position again after Recentre', async () => {
@@ -199,6 +202,7 @@ describe('the summary', () => {
   });
 
   it('keeps the ride when saving fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     await startRide();
     await ride(20);
     await press('Stop');

@@ -69,9 +69,21 @@ export const rides: TranslationOf<typeof english> = {
     waiting_other: '{{count}} Ausritte noch nicht übertragen',
     emptyTitle: 'Noch keine Ausritte',
     emptyMessage:
-      'Concho begleitet deinen Ausritt per GPS, auch ohne Netz. Ab 15 Minuten in Bewegung zählt jede Minute für den Reitzeit-Bonus.',
+      'Concho zeichnet deinen Ausritt per GPS auf und zählt ihn für den Reitzeit-Bonus.',
     emptyYearTitle: 'Keine Ausritte in {{year}}',
     emptyYearMessage: 'Wähle oben ein anderes Jahr, um deine übrigen Ausritte zu sehen.',
+  },
+  facts: {
+    title: 'So funktioniert’s',
+    bonus: { title: 'Bonus ab 15 Minuten', message: 'Dann zählt jede Minute in Bewegung.' },
+    breaks: {
+      title: 'Pausen zählen nicht',
+      message: 'Stehen und schnelles Fahren fallen von selbst heraus.',
+    },
+    offline: {
+      title: 'Auch ohne Netz',
+      message: 'Ausritte bleiben auf dem Handy und werden später übertragen.',
+    },
   },
   unreadable: {
     title: 'Einige Daten sind nicht lesbar',
@@ -90,7 +102,7 @@ export const rides: TranslationOf<typeof english> = {
     gps: {
       good: 'GPS gut',
       weak: 'GPS schwach',
-      unusable: 'GPS zu schwach',
+      unusable: 'GPS ungenau',
       searching: 'Suche GPS',
     },
     waitingForPosition: 'Deine Strecke erscheint hier, sobald das GPS dich gefunden hat',
@@ -99,7 +111,7 @@ export const rides: TranslationOf<typeof english> = {
     pause: 'Pause',
     resume: 'Weiter',
     stop: 'Stopp',
-    progress: '{{minutes}} von 15 Minuten in Bewegung bis zum Bonus',
+    progress: '{{minutes}} von 15 Reitminuten bis zum Bonus',
     storageError:
       'Der Speicher ist voll. Lass Concho geöffnet, schaffe Platz und tippe hier, um es erneut zu versuchen.',
   },
@@ -113,7 +125,7 @@ export const rides: TranslationOf<typeof english> = {
   recovery: {
     title: 'Ausritt unterbrochen',
     message: 'Start war am {{start}}. Alles bis zur Unterbrechung ist gesichert.',
-    finish: 'Beenden',
+    finish: 'Fertig',
   },
   banner: {
     recording: 'Ausritt läuft',
@@ -143,20 +155,20 @@ export const rides: TranslationOf<typeof english> = {
     discardConfirm: 'Ausritt verwerfen',
   },
   trim: {
-    title: 'Stoppen vergessen?',
-    hint: 'Ziehe den Regler, um das Ende zu kürzen.',
+    title: 'Ende kürzen',
+    hint: 'Stoppen vergessen? Ziehe den Regler.',
     trimmed: 'Um {{duration}} gekürzt.',
     endsAt: 'Ende um {{time}}',
     slider: 'Ende des Ausritts',
     earlier: 'Eine Minute früher',
     later: 'Eine Minute später',
-    toLastMovement: 'Bei der letzten Bewegung enden, {{time}}',
+    toLastMovement: 'Letzte Bewegung: {{time}}',
     reset: 'Zurücksetzen',
   },
   bonus: {
     minutes_one: '{{count}} Bonusminute',
     minutes_other: '{{count}} Bonusminuten',
-    earned: 'Jede Minute in Bewegung zählt.',
+    earned: 'Jede Reitminute zählt.',
     tooShort: 'Den Bonus gibt es ab 15 Minuten in Bewegung. Dieser Ausritt hat {{minutes}}.',
     overlap: '{{minutes}} min überschneiden sich mit einem anderen Ausritt und zählen nur einmal.',
   },

@@ -65,9 +65,21 @@ export const rides = {
     waiting_other: '{{count}} rides waiting to sync',
     emptyTitle: 'No rides yet',
     emptyMessage:
-      'Concho follows your ride by GPS, even without signal. From 15 moving minutes on, every minute counts for the ride-time bonus.',
+      'Concho follows your ride by GPS and counts it for the association’s ride-time bonus.',
     emptyYearTitle: 'No rides in {{year}}',
     emptyYearMessage: 'Choose another year above to see your other rides.',
+  },
+  facts: {
+    title: 'How it works',
+    bonus: {
+      title: 'Bonus from 15 minutes',
+      message: 'Then every moving minute of the ride counts.',
+    },
+    breaks: {
+      title: 'Breaks don’t count',
+      message: 'Standing and fast driving are left out for you.',
+    },
+    offline: { title: 'No signal needed', message: 'Rides stay on your phone and sync later.' },
   },
   unreadable: {
     title: 'Some ride data can’t be read',
