@@ -112,6 +112,31 @@ describe('syncRide', () => {
     expect((await syncRide({ ...createInput(0, 1), horseId: horse.id })).horseId).toBe(horse.id);
   });
 
+  it('accepts a horse whose registry fields are malformed', async () => {
+    const horse = await createTestHorse(member, { birthDate: '03.05.2015' });
+    expect((await syncRide({ ...createInput(0, 1), horseId: horse.id })).horseId).toBe(horse.id);
+  });
+
+  it('does not recreate a deleted ride on a late retry', async () => {
+    const input = createInput(0, 1);
+    await syncRide(input);
+    await deleteRide(input.rideId);
+    await expect(syncRide(input)).rejects.toMatchObject({ code: 'not-found' });
+    expect(await readData(`rides/${input.rideId}`)).toBeUndefined();
+  });
+
+  it('does not create a ride whose deletion arrived first', async () => {
+    const input = createInput(0, 1);
+    await deleteRide(input.rideId);
+    await expect(syncRide(input)).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  it('stores notes that end in half of a surrogate pair', async () => {
+    const input = { ...createInput(0, 1), notes: 'Windy \ud83d' };
+    await syncRide(input);
+    expect(await readData(`rides/${input.rideId}`)).toMatchObject({ notes: 'Windy \ufffd' });
+  });
+
   it('refuses the horse of another member', async () => {
     const horse = await createTestHorse(otherMember);
     await expect(syncRide({ ...createInput(0, 1), horseId: horse.id })).rejects.toMatchObject({

@@ -10,7 +10,7 @@ import {
 
 import { defineCallable } from './callable';
 import { findLockEnd, readClaimCounters, recordClaimFailure } from './claim-counters';
-import { firestore } from './database';
+import { firestore, toWellFormedText } from './database';
 import { runWithLease } from './lease';
 import { findLinkedMember } from './linked-member';
 import { requireLogin } from './logins';
@@ -73,7 +73,7 @@ async function findClaimableMember(
   const matches = await transaction.get(
     firestore
       .collection('members')
-      .where('memberNo', '==', memberNo)
+      .where('memberNo', '==', toWellFormedText(memberNo))
       .where('birthDate', '==', birthDate)
       .limit(2),
   );

@@ -5,6 +5,11 @@ import type { z } from 'zod';
 
 export const firestore = getFirestore(initializeApp());
 
+/** Replaces each lone surrogate, such as a truncated emoji, which fails a Firestore request. */
+export function toWellFormedText(text: string): string {
+  return Buffer.from(text).toString();
+}
+
 /** Returns the snapshot as a record with its id, or `null` if it is missing or malformed. */
 export function parseRecord<Item>(
   snapshot: DocumentSnapshot,

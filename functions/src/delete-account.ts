@@ -14,7 +14,7 @@ const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 const RIDES_PER_TRANSACTION = 100;
 
 /** Deletes the rides, then the link, then the login, so that an interrupted call can be repeated. */
-export const deleteAccount = defineCallable(z.object({}), async (_input, caller) => {
+export const deleteAccount = defineCallable(z.strictObject({}), async (_input, caller) => {
   requireRecentSignIn(caller);
   let isComplete = false;
   while (!isComplete) {

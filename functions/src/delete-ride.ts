@@ -15,15 +15,14 @@ import { decodeTrack, encodedTrackSchema } from '@/domain/rides/track-encoding';
 import { defineCallable } from './callable';
 import { firestore, parseRecord } from './database';
 import { requireLinkedMember } from './linked-member';
-import { assertRideOwner, readOverlappingRides } from './ride-records';
+import { assertRideOwner, readOverlappingRides, writeTombstone } from './ride-records';
 
 /** Deletes a ride and its track, and returns its minutes to the rides that overlapped it. */
 export const deleteRide = defineCallable(deleteRideInputSchema, ({ rideId }, caller) =>
   firestore.runTransaction<DeleteRideResult>(async (transaction) => {
     const { id: memberId } = await requireLinkedMember(transaction, caller.uid);
     const snapshot = await transaction.get(firestore.doc(`rides/${rideId}`));
-    if (!snapshot.exists) return { updatedRides: [] };
-    assertRideOwner(snapshot, memberId);
+    if (snapshot.exists) assertRideOwner(snapshot, memberId);
 
     const deletedRide = parseRecord(snapshot, rideSchema);
     const updatedRides = deletedRide ? await recomputeBonuses(transaction, deletedRide) : [];
@@ -32,6 +31,7 @@ export const deleteRide = defineCallable(deleteRideInputSchema, ({ rideId }, cal
     }
     transaction.delete(snapshot.ref);
     transaction.delete(firestore.doc(getTrackPath(rideId)));
+    writeTombstone(transaction, rideId);
     return { updatedRides };
   }),
 );

@@ -1,6 +1,5 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { horseSchema } from '@/domain/animals';
 import { entrySchema, type StarterCounts, type SubmitEntryInput } from '@/domain/entry';
 import type { EntryCandidate } from '@/domain/entry-rules';
 import { tournamentClassSchema, type TournamentClass } from '@/domain/tournament';
@@ -11,9 +10,8 @@ import {
   buildStarterCountQuery,
   requireEntryWindow,
 } from './entry-queries';
+import { readHorseAccess } from './horse-access';
 
-// Only the fields that the entry rules use, so that a malformed other field refuses no entry.
-const horseAccessSchema = horseSchema.pick({ ownerMemberId: true, riderMemberIds: true });
 const entryClassIdsSchema = entrySchema.pick({ classIds: true });
 
 /** Reads everything that decides whether `member` may submit `input`. */
@@ -24,13 +22,13 @@ export async function readEntryCandidate(
 ): Promise<EntryCandidate> {
   const [tournament, horse, classes, enteredClassIds] = await Promise.all([
     requireEntryWindow(transaction, input.tournamentId),
-    transaction.get(firestore.doc(`horses/${input.horseId}`)),
+    readHorseAccess(transaction, input.horseId),
     readClasses(transaction, input),
     readEnteredClassIds(transaction, input),
   ]);
   return {
     member: { id: member.id, status: member.get('status') },
-    horse: parseRecord(horse, horseAccessSchema),
+    horse,
     tournament,
     classIds: input.classIds,
     classes,

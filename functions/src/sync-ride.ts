@@ -1,6 +1,5 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { horseSchema } from '@/domain/animals';
 import { isOwnerOrRider } from '@/domain/entry-rules';
 import {
   buildRide,
@@ -16,13 +15,20 @@ import type { Track } from '@/domain/rides/track';
 import { decodeTrack, InvalidTrackError, type EncodedTrack } from '@/domain/rides/track-encoding';
 
 import { defineCallable } from './callable';
-import { firestore, parseRecord } from './database';
+import { firestore, toWellFormedText } from './database';
+import { readHorseAccess } from './horse-access';
 import { requireLinkedMember } from './linked-member';
-import { assertRideOwner, createRideRefusal, readOverlappingRides } from './ride-records';
+import {
+  assertNotDeleted,
+  assertRideOwner,
+  createRideRefusal,
+  readOverlappingRides,
+} from './ride-records';
 
 /** Stores a ride with totals computed from its track. A retry returns the stored ride unchanged. */
 export const syncRide = defineCallable(syncRideInputSchema, (input, caller) => {
-  const { rideId, horseId, notes } = input;
+  const { rideId, horseId } = input;
+  const notes = input.notes && toWellFormedText(input.notes);
   const track = parseTrack(input.track);
   const analysis = analyzeTrack(track);
 
@@ -33,6 +39,7 @@ export const syncRide = defineCallable(syncRideInputSchema, (input, caller) => {
       assertRideOwner(stored, memberId);
       return { ride: rideSchema.parse({ ...stored.data(), id: rideId }) };
     }
+    await assertNotDeleted(transaction, rideId);
     if (horseId !== null) await assertHorseAccess(transaction, horseId, memberId);
 
     const earlierRides = await readOverlappingRides(transaction, memberId, track);
@@ -63,7 +70,7 @@ async function assertHorseAccess(
   horseId: string,
   memberId: string,
 ): Promise<void> {
-  const horse = parseRecord(await transaction.get(firestore.doc(`horses/${horseId}`)), horseSchema);
+  const horse = await readHorseAccess(transaction, horseId);
   if (horse && isOwnerOrRider(horse, memberId)) return;
   const message = `horseId: the member neither owns nor rides ${horseId}.`;
   throw createRideRefusal('failed-precondition', 'horseNotAllowed', message);

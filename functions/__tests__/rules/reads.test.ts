@@ -175,12 +175,18 @@ describe('other queries', () => {
     expect((await database.collection(path).get()).size).toBe(expectedSize);
   });
 
-  it.each(['accounts', 'members', 'horses', 'entries', 'rides', 'claimCounters', 'leases'])(
-    'denies the list of all %s',
-    async (path) => {
-      const database = await connectAs('owner');
+  it.each([
+    'accounts',
+    'members',
+    'horses',
+    'entries',
+    'rides',
+    'claimCounters',
+    'leases',
+    'deletedRides',
+  ])('denies the list of all %s', async (path) => {
+    const database = await connectAs('owner');
 
-      await expect(database.collection(path).get()).rejects.toMatchObject(DENIED);
-    },
-  );
+    await expect(database.collection(path).get()).rejects.toMatchObject(DENIED);
+  });
 });

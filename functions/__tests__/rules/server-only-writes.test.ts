@@ -6,6 +6,7 @@ const RECORDS = {
   'members/clara': { authUid: 'owner' },
   'claimCounters/account-owner': { failedAt: [] },
   'leases/entries-cup': { acquiredAt: new Date(0) },
+  'deletedRides/evening': { expiresAt: new Date(0) },
   'badges/bronze': { memberId: 'clara' },
   'achievements/first': { memberId: 'clara' },
   'dogs/pepper': { ownerMemberId: 'clara' },
