@@ -22,6 +22,8 @@ export type RecorderState = RecorderPhase & {
   hasUnreadableData: boolean;
 };
 
+export const NO_STORAGE_PROBLEMS = { hasStorageError: false, hasUnreadableData: false };
+
 /** Changes with every batch of fixes. The totals are provisional. */
 export interface LiveRideState extends RideTotals {
   /** At most 1,000 points; the last one is the latest sample. */

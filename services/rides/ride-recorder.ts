@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -12,20 +11,18 @@ import type { Clock } from '@/types/adapters';
 import type { LocationAdapter } from '@/types/ride-adapters';
 import { logWarning } from '@/utils/logger';
 
-import { RecordingSession } from './recording-session';
+import { RecordingRepository } from './recording-repository';
+import type { RecordingSession } from './recording-session';
 import {
   EMPTY_LIVE_RIDE,
+  NO_STORAGE_PROBLEMS,
   type FinishedRide,
   type LiveRideState,
   type RecorderPhase,
   type RecorderState,
 } from './recording-state';
-import { readRecording, RecordingWriter } from './recording-storage';
 
-/** Holds the scope name of the account that started the GPS, for a process with no view. */
-const OWNER_KEY = 'recordingOwner';
-
-const NO_PROBLEMS = { hasStorageError: false, hasUnreadableData: false };
+const LOADING_STATE: RecorderState = { phase: 'loading', ...NO_STORAGE_PROBLEMS };
 
 type ServiceNotice = Parameters<LocationAdapter['startUpdates']>[0];
 
@@ -42,17 +39,16 @@ interface RideRecorderDependencies {
  * that does not apply to the current phase does nothing, so a double tap is harmless.
  */
 export class RideRecorder {
-  readonly store = createStore<RecorderState>(() => ({ phase: 'loading', ...NO_PROBLEMS }));
+  readonly store = createStore<RecorderState>(() => LOADING_STATE);
   readonly liveStore = createStore<LiveRideState>(() => EMPTY_LIVE_RIDE);
 
   private readonly serialize = pLimit(1);
-  /** Owners are account scope names. `undefined` is not known yet, and `null` is signed out. */
+  private readonly repository: RecordingRepository;
+  /** The account's scope name. `undefined` is not known yet, and `null` is signed out. */
   private signedInOwner: string | null | undefined;
-  private loadedOwner: string | null | undefined;
-  private session: RecordingSession | null = null;
-  private problems = NO_PROBLEMS;
 
   constructor(private readonly dependencies: RideRecorderDependencies) {
+    this.repository = new RecordingRepository(dependencies.storage);
     dependencies.location.setFixHandler((fixes) => this.run(() => this.handleFixes(fixes)));
   }
 
@@ -60,15 +56,15 @@ export class RideRecorder {
   setAccount(account: Account | null): Promise<void> {
     const owner = account && getAccountScopeName(account);
     if (owner !== this.signedInOwner) {
-      this.store.setState({ phase: 'loading', ...NO_PROBLEMS }, true);
+      this.store.setState(LOADING_STATE, true);
       this.liveStore.setState(EMPTY_LIVE_RIDE, true);
     }
     this.signedInOwner = owner;
     return this.run(async () => {
-      if (owner === this.loadedOwner && this.session) return;
+      if (owner === this.repository.owner && this.session) return;
       if (this.getPhase() === 'recording') this.session?.pause(this.getNow());
-      await this.flushSession();
-      await this.loadSession(owner);
+      await this.repository.flushSession();
+      await this.repository.loadSession(owner);
       await this.stopUnneededUpdates();
     });
   }
@@ -76,14 +72,11 @@ export class RideRecorder {
   /** Rejects, and stays idle, if the GPS does not start or the storage cannot be written. */
   start(horseId: string | null, serviceNotice: ServiceNotice): Promise<void> {
     return this.runInPhases(['idle'], async () => {
-      const owner = this.loadedOwner;
+      const owner = this.repository.owner;
       if (!owner) throw new Error('RideRecorder.start needs a signed-in account.');
       const recording = createRecording(this.dependencies.createUuid(), horseId, this.getNow());
-      const writer = new RecordingWriter(this.getStorage(owner), recording.rideId);
       await this.startUpdates(serviceNotice);
-      writer.queueHeader(recording);
-      await writer.flush();
-      this.session = new RecordingSession({ recording, fixes: [], writer }, false);
+      await this.repository.createSession(owner, recording);
     });
   }
 
@@ -127,43 +120,39 @@ export class RideRecorder {
       if (state?.phase !== 'stopped') return;
       const { rideId, horseId } = state.recording;
       await storeRide({ rideId, horseId, track: trimTrack(state.track, endedAt) });
-      await this.removeSession();
+      await this.repository.removeSession();
     });
   }
 
   discard(): Promise<void> {
     return this.runInPhases(['recording', 'paused', 'interrupted', 'stopped'], () =>
-      this.removeSession(),
+      this.repository.removeSession(),
     );
   }
 
   /** Retries the write that `hasStorageError` reports. */
   retryStorage(): Promise<void> {
-    return this.run(() => this.flushSession());
+    return this.run(() => this.repository.flushSession());
   }
 
   /** Removes what `hasUnreadableData` reports, once the member has agreed. Applies when idle. */
   discardUnreadableData(): Promise<void> {
     return this.runInPhases(['idle'], async () => {
-      if (this.loadedOwner) await this.getStorage(this.loadedOwner).removeAll();
-      this.problems = NO_PROBLEMS;
+      const { owner } = this.repository;
+      if (owner) await this.repository.removeRecordings(owner);
     });
   }
 
   /** Removes the recordings of a deleted account, unreadable ones included. */
   removeAccountData(account: Account): Promise<void> {
-    const owner = getAccountScopeName(account);
     return this.run(async () => {
-      if (owner === this.loadedOwner) {
-        this.session = null;
-        this.problems = NO_PROBLEMS;
-        await this.stopUnneededUpdates();
-      }
-      await this.getStorage(owner).removeAll();
-      if ((await this.readOwner()) === owner) {
-        await this.dependencies.storage.removeValues([OWNER_KEY]);
-      }
+      await this.repository.removeRecordings(getAccountScopeName(account));
+      await this.stopUnneededUpdates();
     });
+  }
+
+  private get session(): RecordingSession | null {
+    return this.repository.session;
   }
 
   private run(task: () => Promise<void>): Promise<void> {
@@ -179,45 +168,23 @@ export class RideRecorder {
       try {
         await command();
       } finally {
-        await this.flushSession();
+        await this.repository.flushSession();
         await this.stopUnneededUpdates();
       }
     });
   }
 
   private async handleFixes(fixes: LocationFix[]): Promise<void> {
-    if (this.loadedOwner === undefined) await this.loadSession(await this.readOwner());
+    const { repository } = this;
+    if (repository.owner === undefined)
+      await repository.loadSession(await repository.readGpsOwner());
     this.session?.addFixes(fixes, this.getNow());
-    await this.flushSession();
+    await repository.flushSession();
     await this.stopUnneededUpdates();
   }
 
-  private async loadSession(owner: string | null): Promise<void> {
-    const result = owner === null ? null : await readRecording(this.getStorage(owner));
-    this.loadedOwner = owner;
-    this.session = result?.stored ? new RecordingSession(result.stored, true) : null;
-    this.problems = { ...NO_PROBLEMS, hasUnreadableData: result?.hasUnreadableData ?? false };
-  }
-
-  private async flushSession(): Promise<void> {
-    let hasStorageError = false;
-    try {
-      await this.session?.writer.flush();
-    } catch (error) {
-      if (!this.problems.hasStorageError) logWarning('Could not store the recording.', error);
-      hasStorageError = true;
-    }
-    this.problems = { ...this.problems, hasStorageError };
-  }
-
-  /** Reloads afterwards, because a recording that was unreadable earlier may be readable now. */
-  private async removeSession(): Promise<void> {
-    await this.session?.writer.remove();
-    await this.loadSession(this.loadedOwner ?? null);
-  }
-
   private async startUpdates(serviceNotice: ServiceNotice): Promise<void> {
-    await this.dependencies.storage.writeValue(OWNER_KEY, this.loadedOwner);
+    await this.repository.writeGpsOwner();
     await this.dependencies.location.startUpdates(serviceNotice);
   }
 
@@ -230,21 +197,13 @@ export class RideRecorder {
   }
 
   private publishState(): void {
-    if (this.signedInOwner === undefined || this.signedInOwner !== this.loadedOwner) return;
+    if (this.signedInOwner === undefined || this.signedInOwner !== this.repository.owner) return;
     const state: RecorderState = {
       ...(this.session?.getState() ?? { phase: 'idle' }),
-      ...this.problems,
+      ...this.repository.problems,
     };
     this.liveStore.setState(this.session?.getLiveState() ?? EMPTY_LIVE_RIDE, true);
     if (!shallow(state, this.store.getState())) this.store.setState(state, true);
-  }
-
-  private readOwner(): Promise<string | null> {
-    return this.dependencies.storage.readValue(OWNER_KEY, z.string());
-  }
-
-  private getStorage(owner: string): ScopedStorage {
-    return this.dependencies.storage.createScope(owner).createScope('recordings');
   }
 
   private getPhase(): RecorderPhase['phase'] {
