@@ -5,10 +5,10 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
-import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { GroupHeading } from '@/components/ui/section';
 import { useSessionState } from '@/hooks/use-session';
@@ -75,14 +75,14 @@ export function DeleteAccountScreen(): ReactNode {
         {variant === 'linked' && (
           <ItemGroup outcome="kept" items={['membership', 'entries', 'animals']} />
         )}
+        <Column justify="flex-end" style={{ flexGrow: 1 }}>
+          <Button
+            variant="danger"
+            label={t('account.delete.action')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </Column>
       </ScrollBody>
-      <ScreenFooter>
-        <Button
-          variant="danger"
-          label={t('account.delete.action')}
-          onPress={() => setIsConfirming(true)}
-        />
-      </ScreenFooter>
       {isConfirming && (
         <DeleteAccountSheet
           message={t(`account.delete.${variant}.confirmMessage`)}

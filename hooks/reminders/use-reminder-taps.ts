@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useRouter, useSegments } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/context/services-context';
 import { DRAFTS_PATH } from '@/utils/reminder-notification';
@@ -8,14 +8,12 @@ import { DRAFTS_PATH } from '@/utils/reminder-notification';
 export function useReminderTaps(): void {
   const router = useRouter();
   const { notifications } = useAdapters();
+  const segments: string[] = useSegments();
 
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((path) => {
-        // From a detail screen, `navigate` would push a second copy of the tabs.
-        if (path === DRAFTS_PATH && router.canDismiss()) router.dismissTo(path);
-        else router.navigate(path);
-      }),
-    [notifications, router],
-  );
+  const openPath = useEffectEvent((path: string) => {
+    // From a screen above the tabs, `navigate` would push a second copy of them.
+    if (path === DRAFTS_PATH && !segments.includes('(tabs)')) router.dismissTo(path);
+    else router.navigate(path);
+  });
+  useEffect(() => notifications.subscribeToTaps((path) => openPath(path)), [notifications]);
 }

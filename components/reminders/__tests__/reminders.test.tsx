@@ -50,6 +50,14 @@ async function followNewTournament({ services }: RenderedApp): Promise<void> {
   await act(() => followedIds?.updateValue((ids) => [...ids, tournament.id]));
 }
 
+async function relaunchByTap(adapters: TestAdapters, path: string): Promise<void> {
+  jest.spyOn(adapters.notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
+    listener(path);
+    return () => undefined;
+  });
+  await renderApp({ adapters });
+}
+
 async function runPastOfferDelay(action: () => Promise<void>): Promise<void> {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
   await action();
@@ -125,14 +133,18 @@ describe('a tap', () => {
 
   it('that launched the app opens the horse', async () => {
     const { adapters, horse } = await launch('granted');
-    jest.spyOn(adapters.notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
-      listener(`/horse/${horse.id}`);
-      return () => undefined;
-    });
 
-    await renderApp({ adapters });
+    await relaunchByTap(adapters, `/horse/${horse.id}`);
 
     expect(await screen.findByText('DE 441410987615')).toBeVisible();
+  });
+
+  it('that launched the app opens My entries', async () => {
+    const { adapters } = await launch('granted');
+
+    await relaunchByTap(adapters, DRAFTS_PATH);
+
+    expect(await screen.findByRole('tab', { name: 'My entries', selected: true })).toBeVisible();
   });
 });
 

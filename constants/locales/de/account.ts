@@ -49,7 +49,7 @@ export const account: TranslationOf<typeof english> = {
       'Du meldest dich mit {{email}} an. Die Kontakt-E-Mail in deinem Profil bleibt, wie sie ist.',
     newEmail: 'Neue E-Mail',
     submit: 'Bestätigungslink senden',
-    sentTitle: 'Bestätige deine neue E-Mail',
+    sentTitle: 'Bestätige die neue Adresse',
     sentMessage:
       'Öffne den Link, den wir an {{email}} geschickt haben. Bis dahin meldest du dich mit deiner bisherigen Adresse an.',
     doneTitle: 'E-Mail geändert',

@@ -45,7 +45,7 @@ it('does not report the tournaments that a launch loads', async () => {
 it.each<[Vaccine, ReminderKind[]]>([
   ['influenza', ['influenza']],
   ['tetanus', []],
-])('reports a %s dose as %j', async (vaccine, expected) => {
+])('reports a dose of %s as %j', async (vaccine, expected) => {
   const after = { id: 'dose', vaccine, date: '2026-04-01', vet: null, createdBy: 'member' };
   const horse = { id: 'horse', name: 'Dakota' };
   const edit = { kind: 'vaccination', horse, vaccinationId: 'dose', before: null, after } as const;
