@@ -1,1 +1,0 @@
-export { DocumentViewerScreen as default } from '@/components/documents/document-viewer-screen';

@@ -1,1 +1,0 @@
-export { DocumentSearchScreen as default } from '@/components/documents/document-search-screen';
