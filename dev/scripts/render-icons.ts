@@ -1,11 +1,11 @@
 // Renders every PNG in assets/. Run with `npx tsx dev/scripts/render-icons.ts`.
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { CONCHO_SIZE } from '@/constants/concho-mark';
 import { THEMES } from '@/constants/theme';
+import { getChromiumLaunchOptions } from '@/dev/chromium';
 import {
   drawBackground,
   drawGlow,
@@ -48,10 +48,7 @@ const IMAGES: ImageSpec[] = [
 ];
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
-  });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
     for (const { name, sizePx, content } of IMAGES) {
