@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import type { Achievement } from '@/domain/awards';
-import { getYear, type IsoDate } from '@/domain/dates';
+import type { IsoDate } from '@/domain/dates';
 import type { TournamentEntry } from '@/domain/entry-list';
 import { isActiveEntry } from '@/domain/entry-rules';
 import type { EntryLabels } from '@/hooks/entries/use-entry-labels';
@@ -30,7 +30,7 @@ export function EntryCard({ entry, placings, labels, today }: EntryCardProps): R
   const { formatDate } = useFormatters();
   const { id, tournament, status, submittedAt } = entry;
   const rejectionReason = labels.getRejectionReason(entry);
-  const dateStyle = getYear(tournament.startDate) === getYear(today) ? 'dayMonthTime' : 'dateTime';
+  const time = submittedAt === null ? null : formatDate(submittedAt, 'dayMonthTime');
 
   return (
     <Card onPress={() => router.push({ pathname: '/entry/[id]', params: { id } })}>
@@ -41,11 +41,9 @@ export function EntryCard({ entry, placings, labels, today }: EntryCardProps): R
           isMuted={!isActiveEntry(entry) || tournament.endDate < today}
         >
           <EntryStatusChip status={status} />
-          {submittedAt !== null && (
+          {time !== null && (
             <AppText variant="caption" color="muted">
-              {status === 'submitted'
-                ? formatDate(submittedAt, dateStyle)
-                : t('entries.submittedAt', { time: formatDate(submittedAt, dateStyle) })}
+              {status === 'submitted' ? time : t('entries.submittedAt', { time })}
             </AppText>
           )}
           {tournament.status === 'cancelled' && (

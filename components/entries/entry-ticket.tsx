@@ -7,7 +7,7 @@ import { TournamentSummary } from '@/components/tournaments/tournament-summary';
 import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { ValueRow } from '@/components/ui/value-row';
 import { SPACING } from '@/constants/theme';
@@ -46,7 +46,12 @@ export function EntryTicket({ entry, canWithdraw }: EntryTicketProps): ReactNode
         </TournamentSummary>
       </Touchable>
       {classes?.map(({ id, code, name, feeCents }) => (
-        <ValueRow key={id} label={`${name} · ${code}`} value={formatEuros(feeCents)} />
+        <Row key={id} accessible gap="md" style={styles.fee}>
+          <Column fill>
+            <AppText color="muted">{`${name} · ${code}`}</AppText>
+          </Column>
+          <AppText variant="bodyStrong">{formatEuros(feeCents)}</AppText>
+        </Row>
       )) ?? <ValueRow label={t('tournaments.classes.title')} value={String(classIds.length)} />}
       {submittedAt !== null && (
         <ValueRow
@@ -68,4 +73,7 @@ export function EntryTicket({ entry, canWithdraw }: EntryTicketProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingVertical: SPACING.lg } });
+const styles = StyleSheet.create({
+  summary: { paddingVertical: SPACING.lg },
+  fee: { paddingVertical: SPACING.md },
+});

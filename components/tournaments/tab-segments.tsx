@@ -35,5 +35,5 @@ export function TabSegments({ segment, children }: TabSegmentsProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  segments: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
 });

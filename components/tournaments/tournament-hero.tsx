@@ -13,6 +13,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { EntryWindowChip } from './entry-window-chip';
 
 const WATERMARK_SIZE = 140;
+/** Longer names are set smaller, so that a German compound fits on a line of a small phone. */
+const LONG_NAME_LENGTH = 30;
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -41,7 +43,7 @@ export function TournamentHero({ tournament, isEntered, nowMs }: TournamentHeroP
         <AppText variant="overline" color="muted">
           {regionName ?? t('tournaments.detail.title')}
         </AppText>
-        <AppText variant="hero" role="heading">
+        <AppText variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'hero'} role="heading">
           {name}
         </AppText>
       </Column>

@@ -81,8 +81,9 @@ export async function submitEntryDraft(
     const { kind, details } = toRemoteError(error);
     if (kind === 'transient') return { kind: 'unanswered' };
     const fees = feeChangeDetailsSchema.safeParse(details).data;
+    // This call stored nothing, and a fee check shows that no earlier call did either.
+    await entryDrafts.putItem({ ...draft, wasSent: draft.wasSent && !fees });
     if (!fees) throw error;
-    await entryDrafts.putItem({ ...draft, wasSent: false });
     void cache.refreshData(getClassListResource(services, draft.tournament.id));
     return { kind: 'feesChanged', fees };
   }

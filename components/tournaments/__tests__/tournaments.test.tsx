@@ -86,10 +86,14 @@ describe('tournament detail', () => {
   });
 
   it.each([
-    [{ member: { status: 'lapsed' } }, /^Your membership has lapsed/],
-    [{ tournament: { status: 'cancelled' } }, 'This tournament has been cancelled.'],
-    [{ tournament: { entryOpensAt: Date.now() + DAY_MS } }, /^Entries open on/],
-  ] as const)('says why Enter is disabled for %j', async (overrides, reason) => {
+    ['a lapsed member', { member: { status: 'lapsed' } }, /^Your membership has lapsed/],
+    [
+      'a cancellation',
+      { tournament: { status: 'cancelled' } },
+      'This tournament has been cancelled.',
+    ],
+    ['a later opening', { tournament: { entryOpensAt: Date.now() + DAY_MS } }, /^Entries open on/],
+  ] as const)('says why Enter is disabled for %s', async (_name, overrides, reason) => {
     const { account, tournament } = await createEntryScenario(overrides);
 
     await renderApp({ path: `/tournament/${tournament.id}`, account });

@@ -135,12 +135,13 @@ describe('submitEntryDraft', () => {
     expect(await listDraftsAfterRestart()).toEqual([draft]);
   });
 
-  it('rejects for a tournament that the server does not have', async () => {
+  it('rejects for an unknown tournament, and keeps the draft as unsent', async () => {
     const orphan = { ...draft, tournament: { ...draft.tournament, id: 'deleted-tournament' } };
 
     await expect(submitEntryDraft(services, orphan, today)).rejects.toMatchObject({
       code: 'not-found',
     });
+    expect(await listDraftsAfterRestart()).toEqual([orphan]);
   });
 });
 
