@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { PasswordNeededBanner } from '@/components/account/password-needed-banner';
 import { RecordingBanner } from '@/components/rides/recording-banner';
+import { BottomFade } from '@/components/ui/bottom-fade';
 import { FloatingTabBar, type TabItem } from '@/components/ui/floating-tab-bar';
 import { Column } from '@/components/ui/layout';
 import { SCREEN_MARGIN, SPACING, TARGET_SIZE } from '@/constants/theme';
@@ -32,6 +33,7 @@ interface TabOverlayProps extends BottomTabBarProps {
 function TabOverlay({ state, navigation, insets, onHeightChange }: TabOverlayProps): ReactNode {
   const { t } = useTranslation();
   const documentsBadgeLabel = useDocumentsBadgeLabel();
+  const bottom = Math.max(insets.bottom, SPACING.md);
   const selectedName = state.routes[state.index]?.name;
   const tabs = TABS.map(({ name, titleKey, icon, selectedIcon }): TabItem => ({
     key: name,
@@ -43,15 +45,18 @@ function TabOverlay({ state, navigation, insets, onHeightChange }: TabOverlayPro
   }));
 
   return (
-    <Column
-      gap="sm"
-      style={[styles.overlay, { bottom: Math.max(insets.bottom, SPACING.md) }]}
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-    >
-      <PasswordNeededBanner />
-      <RecordingBanner />
-      <FloatingTabBar tabs={tabs} />
-    </Column>
+    <>
+      <BottomFade height={bottom + TARGET_SIZE.tabBar + SPACING.lg} />
+      <Column
+        gap="sm"
+        style={[styles.overlay, { bottom }]}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      >
+        <PasswordNeededBanner />
+        <RecordingBanner />
+        <FloatingTabBar tabs={tabs} />
+      </Column>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
+import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme-context';
 
 import { AppText } from './app-text';
@@ -41,7 +41,7 @@ function TabButton({
       style={styles.tab}
     >
       {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
-      <View>
+      <View style={styles.icon}>
         <Icon name={icon} size="lg" color={color} />
         {badgeLabel !== undefined && <View style={[styles.badge, badgeColors]} />}
       </View>
@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
+  // The two icon fonts have different line heights.
+  icon: { height: ICON_SIZE.lg, justifyContent: 'center' },
   indicator: { position: 'absolute', top: 0, width: 34, height: 3, borderRadius: RADIUS.pill },
   badge: {
     position: 'absolute',

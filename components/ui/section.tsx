@@ -22,7 +22,7 @@ export function SectionHeader({ icon, title, action }: SectionHeaderProps): Reac
       <AppText variant="section" role="heading" style={styles.title}>
         {title}
       </AppText>
-      {action && <Button variant="link" {...action} />}
+      {action && <Button variant="link" style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -51,5 +51,6 @@ export function GroupHeading({ title }: { title: string }): ReactNode {
 const styles = StyleSheet.create({
   header: { minHeight: TARGET_SIZE.minimum },
   title: { flex: 1 },
+  action: { justifyContent: 'flex-end' },
   groupHeading: { paddingTop: SPACING.sm },
 });
