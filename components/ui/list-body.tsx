@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import { ListCell } from './list-cell';
 import { useBodyProps, type RefreshHandler } from './use-body-props';
 
 interface ListBodyProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
@@ -20,6 +21,7 @@ export function ListBody<Item>({ onRefresh, ...listProps }: ListBodyProps<Item>)
   const bodyProps = useBodyProps(onRefresh);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemGap}
       keyboardDismissMode="on-drag"
       // The default keeps the visible row in place, which hides rows that are added above it.
