@@ -29,7 +29,7 @@ export function useCurrentBonusMonth(): IsoMonth {
   return getBonusMonth(useNow());
 }
 
-/** Returns the rides of `year`, newest first, as soon as any of them is known. */
+/** Returns the rides of `year`, newest first, once at least one of them is known. */
 export function useRideHistory(year: number, currentMonth: IsoMonth): RideHistory {
   const services = useMemberServices();
   const { localRides, edits } = useLocalRideData();

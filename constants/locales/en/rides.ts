@@ -64,8 +64,7 @@ export const rides = {
     waiting_one: '{{count}} ride waiting to sync',
     waiting_other: '{{count}} rides waiting to sync',
     emptyTitle: 'No rides yet',
-    emptyMessage:
-      'Concho follows your ride by GPS and counts it for the association’s ride-time bonus.',
+    emptyMessage: 'Concho follows your ride by GPS and counts it for the ride-time bonus.',
     emptyYearTitle: 'No rides in {{year}}',
     emptyYearMessage: 'Choose another year above to see your other rides.',
   },
@@ -73,11 +72,11 @@ export const rides = {
     title: 'How it works',
     bonus: {
       title: 'Bonus from 15 minutes',
-      message: 'Then every moving minute of the ride counts.',
+      message: 'Then every moving minute counts.',
     },
     breaks: {
       title: 'Breaks don’t count',
-      message: 'Standing and fast driving are left out for you.',
+      message: 'Standing and fast driving are left out.',
     },
     offline: { title: 'No signal needed', message: 'Rides stay on your phone and sync later.' },
   },
