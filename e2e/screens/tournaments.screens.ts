@@ -80,7 +80,6 @@ screenTest('loading and errors', async ({ app, page, captureScreen }) => {
 });
 
 screenTest('tournament detail', async ({ app, captureScreen }) => {
-  const { t } = app;
   await signInAs(app, 'active');
   await openPath(app, '/tournament/tournament-long-name', 'Trail');
   await captureScreen('tournaments-detail-long-name');
