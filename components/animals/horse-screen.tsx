@@ -36,7 +36,7 @@ function HorseSections({ horse }: { horse: HorseProfile }): ReactNode {
         species="horse"
         overline={`${horse.breed} · ${horse.colour}`}
         name={horse.name}
-        details={`${born} · ${owner}`}
+        details={`${born}\n${owner}`}
       >
         <MedalSummary medals={horse.medals} />
       </AnimalHero>
