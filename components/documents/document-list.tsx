@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListBody } from '@/components/ui/list-body';
-import { ListCell } from '@/components/ui/list-cell';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import type { DocumentListItem, StoredDocument } from '@/domain/documents/stored-document';
@@ -21,7 +20,6 @@ export function DocumentList({ list }: { list: CachedQuery<DocumentListItem[]> }
     <>
       {items?.length ? (
         <ListBody
-          CellRendererComponent={ListCell}
           data={items}
           keyExtractor={({ document }) => document.id}
           renderItem={({ item }) => (

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { ListBody } from '@/components/ui/list-body';
-import { ListCell } from '@/components/ui/list-cell';
 import { SPACING } from '@/constants/theme';
 import type { DocumentListItem } from '@/domain/documents/stored-document';
 import { useSearchResults, type SearchResult } from '@/hooks/documents/use-search-results';
@@ -39,7 +38,6 @@ export function SearchResults({
 
   return (
     <ListBody
-      CellRendererComponent={ListCell}
       ref={listRef}
       data={results}
       renderItem={({ item: result }) => (
