@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
 import { adminFirestore } from '@/dev/emulator-admin';
+import { runWithoutTriggers } from '@/dev/seed/triggers';
 import { createTestOwner } from '@/dev/testing/animal-fixtures';
-import { createSignedInBackend } from '@/dev/testing/clients';
 import { createTestClass, createTestTournament } from '@/dev/testing/fixtures';
 import { createInMemoryStorage } from '@/dev/testing/in-memory-storage';
 import { getLocalDate, MINUTE_MS } from '@/domain/dates';
@@ -17,6 +17,7 @@ import { QueryCache } from '@/services/query-cache';
 import { ScopedStorage } from '@/services/scoped-storage';
 
 import { buildEntryDraft } from './entry-drafts';
+import { InProcessEntryBackend } from './in-process-entry-backend';
 
 const MEMBER_COUNT = 200;
 const CONCURRENT_MEMBER_COUNT = 25;
@@ -45,7 +46,7 @@ async function createEntrant(tournament: Tournament, classes: TournamentClass[])
   const scope = {
     account: { uid: account.uid, memberId: member.id },
     storage,
-    backend: await createSignedInBackend(account),
+    backend: new InProcessEntryBackend(account.uid),
     cache: new QueryCache(storage.createScope('cache')),
     refreshLink: jest.fn(),
   };
@@ -81,14 +82,16 @@ beforeAll(async () => {
     ),
   );
 
-  receipts = await Promise.all(
-    entrants.map((entrant, index) => limit(() => enterTournament(entrant, index))),
-  );
+  await runWithoutTriggers(async () => {
+    receipts = await Promise.all(
+      entrants.map((entrant, index) => limit(() => enterTournament(entrant, index))),
+    );
+  });
 
   const entries = adminFirestore.collection('entries').where('tournamentId', '==', tournament.id);
   const { docs } = await entries.get();
   storedEntries = docs.map((entry) => entrySchema.parse({ ...entry.data(), id: entry.id }));
-}, 10 * MINUTE_MS);
+}, 5 * MINUTE_MS);
 
 it('fills each class exactly to its capacity', () => {
   const confirmedEntries = storedEntries.filter(({ status }) => status === 'confirmed');

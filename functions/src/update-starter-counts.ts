@@ -1,13 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { z } from 'zod';
 
 import { FUNCTIONS_REGION } from '@/domain/backend';
+import type { StarterCounts } from '@/domain/entry';
 import { idSchema } from '@/domain/fields';
 
 import { firestore, parseRecord } from './database';
 import { buildStarterCountQuery } from './entry-queries';
-import { runWithLease } from './lease';
 
 const enteredClassesSchema = z.object({ tournamentId: idSchema, classIds: z.array(idSchema) });
 type EnteredClasses = z.infer<typeof enteredClassesSchema>;
@@ -19,9 +21,7 @@ export const updateStarterCounts = onDocumentWritten(
     if (!data) return;
     for (const snapshot of [data.before, data.after]) {
       const entry = parseConfirmedEntry(snapshot);
-      if (!entry) continue;
-      // The lease keeps an older count from overwriting a newer one.
-      await runWithLease(`starterCounts-${entry.tournamentId}`, () => recountClasses(entry));
+      if (entry) await recountClasses(entry);
     }
   },
 );
@@ -31,16 +31,31 @@ function parseConfirmedEntry(snapshot: DocumentSnapshot): EnteredClasses | null 
   return isConfirmed ? parseRecord(snapshot, enteredClassesSchema) : null;
 }
 
-async function recountClasses({ tournamentId, classIds }: EnteredClasses): Promise<void> {
-  // Merging an empty map would erase the counts of the other classes.
-  if (classIds.length === 0) return;
+/**
+ * A parallel event can overwrite a newer count with an older one, so every write is checked by
+ * another count. The last write is then correct, and no event has to wait for another.
+ */
+async function recountClasses(entry: EnteredClasses): Promise<void> {
+  const countsRef = firestore.doc(`starterCounts/${entry.tournamentId}`);
+  // Also skips an entry without classes: merging an empty map would erase the other counts.
+  let writtenCounts: StarterCounts = {};
+  let counts = await queryStarterCounts(entry);
+  while (!isDeepStrictEqual(counts, writtenCounts)) {
+    await countsRef.set({ counts }, { merge: true });
+    writtenCounts = counts;
+    counts = await queryStarterCounts(entry);
+  }
+}
+
+async function queryStarterCounts({
+  tournamentId,
+  classIds,
+}: EnteredClasses): Promise<StarterCounts> {
   const counts = await Promise.all(
     classIds.map(async (classId) => {
       const snapshot = await buildStarterCountQuery(tournamentId, classId).get();
       return [classId, snapshot.data().count] as const;
     }),
   );
-  await firestore
-    .doc(`starterCounts/${tournamentId}`)
-    .set({ counts: Object.fromEntries(counts) }, { merge: true });
+  return Object.fromEntries(counts);
 }
