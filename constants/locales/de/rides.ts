@@ -35,7 +35,7 @@ export const rides: TranslationOf<typeof english> = {
   access: {
     denied: {
       title: 'Standortzugriff ist aus',
-      message: 'Concho braucht deinen Standort, um die Strecke und deine Bonusminuten zu erfassen.',
+      message: 'Ohne ihn kann Concho keine Strecke aufzeichnen.',
     },
     approximate: {
       title: 'Genauer Standort ist aus',
