@@ -1,7 +1,7 @@
 import { createRandom } from '@/dev/rides/random';
 import { createTestOwner, type TestOwner } from '@/dev/testing/animal-fixtures';
 import { createTextPdf, TestPublisher } from '@/dev/testing/documents';
-import { createTestTournament } from '@/dev/testing/fixtures';
+import { createTestTournament, type TestTournament } from '@/dev/testing/fixtures';
 
 import type { Activity } from './activities/activity';
 import { DocumentActivity, type DocumentVersion } from './activities/document-activity';
@@ -15,17 +15,19 @@ const SEEDS = Array.from({ length: 1_000 }, (_, index) => index + 1);
 
 const publisher = new TestPublisher();
 let versions: DocumentVersion[];
+let testTournament: TestTournament;
 
 /** Rides and record edits share the edit queue, so they also run together. */
-const SCENARIOS: ((owner: TestOwner) => Promise<Activity[]>)[] = [
-  async () => [new RideActivity()],
-  async ({ member, horse }) => [new RecordEditActivity(member, horse)],
-  async ({ member, horse }) => [new RideActivity(), new RecordEditActivity(member, horse)],
-  async ({ horse }) => [new EntryActivity(await createTestTournament(), horse)],
-  async () => [new DocumentActivity(versions)],
+const SCENARIOS: ((owner: TestOwner) => Activity[])[] = [
+  () => [new RideActivity()],
+  ({ member, horse }) => [new RecordEditActivity(member, horse)],
+  ({ member, horse }) => [new RideActivity(), new RecordEditActivity(member, horse)],
+  ({ horse }) => [new EntryActivity(testTournament, horse)],
+  () => [new DocumentActivity(versions)],
 ];
 
 beforeAll(async () => {
+  testTournament = await createTestTournament();
   await publisher.start();
   const firstBytes = await createTextPdf(['First edition']);
   const secondBytes = await createTextPdf(['Second edition']);
@@ -42,7 +44,7 @@ afterAll(() => publisher.stop());
 it.concurrent.each(SEEDS)('loses and doubles nothing confirmed with seed %i', async (seed) => {
   const random = createRandom(seed);
   const owner = await createTestOwner();
-  const run = new FaultRun(random, await pickRandom(random, SCENARIOS)(owner));
+  const run = new FaultRun(random, pickRandom(random, SCENARIOS)(owner));
   try {
     await run.signIn(owner.account);
     await run.performActionsWithFaults();

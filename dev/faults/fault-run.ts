@@ -13,6 +13,8 @@ const MAX_ACTION_COUNT = 200;
 const ACTION_INTERVAL_MS = 10 * SECOND_MS;
 /** Offline actions let several edits queue up. */
 const OFFLINE_PROBABILITY = 0.3;
+/** The emulator locks whole collections, so parallel runs can abort each other's transactions. */
+const FINAL_SYNC_ATTEMPT_COUNT = 3;
 
 /** One member on one phone, who performs random actions until every fault has struck. */
 export class FaultRun {
@@ -49,8 +51,10 @@ export class FaultRun {
   async verifyAfterSync(): Promise<void> {
     this.phone.isOnline = true;
     await this.relaunchApp();
-    await this.runActivities((activity, app) => activity.finish?.(app));
-    await this.syncAndVerifyPhone();
+    for (let attemptCount = 0; attemptCount < FINAL_SYNC_ATTEMPT_COUNT; attemptCount += 1) {
+      await this.runActivities((activity, app) => activity.finish?.(app));
+      await this.syncAndVerifyPhone();
+    }
     await this.phone.deliverDelayedRequests();
     await this.runActivities((activity, app) => activity.verifyServer?.(app));
 

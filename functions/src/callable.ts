@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import {
   HttpsError,
   onCall,
@@ -8,6 +9,8 @@ import type { z } from 'zod';
 
 import { FUNCTIONS_REGION } from '@/domain/backend';
 
+import { hasGrpcStatus } from './database';
+
 export type Caller = NonNullable<CallableRequest['auth']>;
 
 /** Defines a callable that needs a signed-in caller and input that matches `inputSchema`. */
@@ -17,7 +20,13 @@ export function defineCallable<Input, Result>(
 ): CallableFunction<unknown, Promise<Result>> {
   return onCall({ region: FUNCTIONS_REGION }, async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'The caller is not signed in.');
-    return handleCall(parseInput(inputSchema, data), auth);
+    try {
+      return await handleCall(parseInput(inputSchema, data), auth);
+    } catch (error) {
+      // Any other error reaches the app as `internal`, which does not tell it to repeat the call.
+      if (!hasGrpcStatus(error, [GrpcStatus.ABORTED])) throw error;
+      throw new HttpsError('aborted', 'The transaction lost to parallel calls.');
+    }
   });
 }
 

@@ -1,9 +1,14 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentSnapshot, type GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
 export const firestore = getFirestore(initializeApp());
+
+export function hasGrpcStatus(error: unknown, statuses: readonly GrpcStatus[]): boolean {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
+  return statuses.some((status) => status === code);
+}
 
 /** Replaces each lone surrogate, such as a truncated emoji, which fails a Firestore request. */
 export function toWellFormedText(text: string): string {

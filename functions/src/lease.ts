@@ -12,14 +12,14 @@ import * as logger from 'firebase-functions/logger';
 
 import { SECOND_MS } from '@/domain/dates';
 
-import { firestore } from './database';
+import { firestore, hasGrpcStatus } from './database';
 
 /** After this time the holder is assumed to have crashed, and the lease can be taken over. */
 const LEASE_DURATION_MS = 10 * SECOND_MS;
 const ACQUIRE_TIMEOUT_MS = 35 * SECOND_MS;
 const MAX_POLL_INTERVAL_MS = 400;
 
-const WRITE_CONFLICT_CODES: unknown[] = [
+const WRITE_CONFLICT_CODES = [
   GrpcStatus.ABORTED,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
@@ -68,7 +68,7 @@ async function tryAcquireLease(leaseRef: DocumentReference): Promise<Timestamp |
       : await leaseRef.create(fields);
     return writeTime;
   } catch (error) {
-    if (isWriteConflict(error)) return null;
+    if (hasGrpcStatus(error, WRITE_CONFLICT_CODES)) return null;
     throw error;
   }
 }
@@ -86,13 +86,4 @@ async function releaseLease(leaseRef: DocumentReference, acquiredAt: Timestamp):
   } catch (error) {
     logger.warn(`The lease ${leaseRef.id} was not released.`, error);
   }
-}
-
-function isWriteConflict(error: unknown): boolean {
-  return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    WRITE_CONFLICT_CODES.includes(error.code)
-  );
 }
