@@ -38,6 +38,15 @@ body {
   height: 100%;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The browser's stack takes it out of the layout,
+ * where a list measures its rows as 0 px high and so mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Inter stands in for the phone's system font. Icon fonts are set inline and keep theirs. */
 body *:not([style*='font-family']) {
   font-family: Inter, sans-serif !important;
