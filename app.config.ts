@@ -26,6 +26,10 @@ if (APP_VARIANT && APP_VARIANT !== 'development') {
   assertVariablesSet({ GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY });
 }
 
+// Expo CLI's option that leaves out the 1 MB icon font of the native tabs, which the app does not
+// use. It is set here so that it applies to every build and export.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 const config: ExpoConfig = {
   name: 'Concho',
   slug: 'concho',
