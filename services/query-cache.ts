@@ -80,6 +80,21 @@ export class QueryCache {
     return this.prefetchData({ ...resource, freshMs: 0 });
   }
 
+  /** Returns those of `resources` that have no stored cache entry, without loading any. */
+  async selectUnstored<Item extends Pick<Resource<unknown>, 'key'>>(
+    resources: readonly Item[],
+  ): Promise<Item[]> {
+    const storedKeys = new Set(await this.storage.listKeys());
+    return resources.filter((resource) => !storedKeys.has(getStorageKey(resource)));
+  }
+
+  /** Caches `data` that a read of several resources has returned, as its own read would. */
+  async storeData<Data>(resource: Resource<Data>, data: Data): Promise<void> {
+    await this.restoreEntry(resource);
+    this.client.setQueryData(resource.key, data);
+    await this.persistOrLog(resource, data, Date.now());
+  }
+
   /**
    * Applies a write that the server has confirmed to the cache entry, if there is one, and keeps
    * its "last updated" time. Rejects if the entry cannot be stored.

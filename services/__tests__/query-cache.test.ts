@@ -44,6 +44,20 @@ describe('QueryCache', () => {
     expect(fetchData).not.toHaveBeenCalled();
   });
 
+  it('restores data that was stored without a read of its own', async () => {
+    await launchCache().storeData(unreachable, ['Whiskey']);
+
+    expect(await launchCache().getCachedData(unreachable)).toEqual(['Whiskey']);
+  });
+
+  it('selects the resources that have no stored entry', async () => {
+    await launchCache().getFreshData(twoHorses);
+
+    const unstored = await launchCache().selectUnstored([{ key: ['horses'] }, { key: ['dogs'] }]);
+
+    expect(unstored).toEqual([{ key: ['dogs'] }]);
+  });
+
   it('leaves the stored entry and its time unchanged when a refetch fails', async () => {
     await launchCache().getFreshData(twoHorses);
     const storedValues = new Map(storage.values);

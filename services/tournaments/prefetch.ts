@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import { DAY_MS, getIsoMonth, getLocalDate } from '@/domain/dates';
 import { getEntryWindowState } from '@/domain/entry-rules';
+import { tournamentSchema } from '@/domain/tournament';
 import type { DataScope } from '@/services/data-scope';
 import { removeAnsweredDrafts } from '@/services/entries/answered-drafts';
 import {
@@ -15,7 +16,7 @@ import { RemoteError } from '@/services/remote-error';
 import { logWarning } from '@/utils/logger';
 
 import { getRegionsResource, getUpcomingResources } from './calendar-resources';
-import { getClassListResource, getTournamentResource } from './tournament-resources';
+import { getClassListResource, getTournamentResource, isValidId } from './tournament-resources';
 
 const MAX_PARALLEL_REQUESTS = 3;
 
@@ -23,12 +24,13 @@ const MAX_PARALLEL_REQUESTS = 3;
 async function fetchStaleResources<Data>(
   cache: QueryCache,
   resources: readonly Resource<Data>[],
-  freshMs: number = DAY_MS,
 ): Promise<Data[]> {
   const limit = pLimit(MAX_PARALLEL_REQUESTS);
   try {
     return await Promise.all(
-      resources.map((resource) => limit(() => cache.getFreshData({ ...resource, freshMs }))),
+      resources.map((resource) =>
+        limit(() => cache.getFreshData({ ...resource, freshMs: DAY_MS })),
+      ),
     );
   } finally {
     limit.clearQueue();
@@ -66,13 +68,26 @@ export async function prefetchTournamentData(
   await fetchOfflineData(services, nowMs).catch(logUnexpectedFailure);
 }
 
+/** A long career has hundreds of tournaments, so they are read in batches, not one by one. */
+async function fetchUnstoredTournaments(scope: DataScope, ids: readonly string[]): Promise<void> {
+  const { backend, cache } = scope;
+  const resources = await cache.selectUnstored(
+    [...new Set(ids)].filter(isValidId).map((id) => ({ ...getTournamentResource(scope, id), id })),
+  );
+  const unstoredIds = resources.map(({ id }) => id);
+  const tournaments = await backend.getRecordsByIds('tournaments', tournamentSchema, unstoredIds);
+  for (const resource of resources) {
+    const tournament = tournaments.find(({ id }) => id === resource.id) ?? null;
+    await cache.storeData(resource, tournament);
+  }
+}
+
 /** Stores the tournaments of `ids` that have no cache entry yet. Never rejects. */
 export async function prefetchTournamentsByIds(
   scope: DataScope,
   ids: readonly string[],
 ): Promise<void> {
-  const resources = [...new Set(ids)].map((id) => getTournamentResource(scope, id));
-  await fetchStaleResources(scope.cache, resources, Infinity).catch(logUnexpectedFailure);
+  await fetchUnstoredTournaments(scope, ids).catch(logUnexpectedFailure);
 }
 
 /** A failed or cancelled read is expected, and shows in its query's state. */

@@ -13,7 +13,7 @@ const classListSchema = z.object({
 export type ClassList = z.infer<typeof classListSchema>;
 
 /** An id from a deep link can be any text, which must not become a path. */
-function isValidId(id: string): boolean {
+export function isValidId(id: string): boolean {
   return idSchema.safeParse(id).success;
 }
 
