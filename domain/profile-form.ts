@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { convertEmptyToNull, requiredTextFieldSchema, textFieldSchema } from './form-fields';
+import { getChangedFields } from './record-edits';
 
 // firestore.rules repeats these patterns.
 const ZIP_PATTERN = /^[0-9]{5}$/;
@@ -25,4 +26,16 @@ export const profileFormSchema = z.object({
 /** The form's text, as typed. */
 export type ProfileFormInput = z.input<typeof profileFormSchema>;
 /** The member fields to save. */
-export type ProfileFormValues = z.output<typeof profileFormSchema>;
+export type ProfileFormValues = Partial<z.output<typeof profileFormSchema>>;
+
+/**
+ * Validates and returns only the fields that differ from `savedInput`, as firestore.rules does, so
+ * an office value that the form would refuse blocks no other change.
+ */
+export function createProfileChangesSchema(
+  savedInput: ProfileFormInput,
+): z.ZodType<ProfileFormValues, ProfileFormInput> {
+  return z
+    .transform((input: ProfileFormInput) => getChangedFields(savedInput, input))
+    .pipe(profileFormSchema.partial());
+}

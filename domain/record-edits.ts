@@ -40,7 +40,7 @@ export type VaccinationEdit = z.infer<typeof vaccinationEditSchema>;
 /** Returns the fields of `after` whose values differ in `before`. */
 export function getChangedFields<Fields extends object>(
   before: Fields,
-  after: Fields,
+  after: Partial<Fields>,
 ): Partial<Fields> {
   const changedFields: Partial<Fields> = {};
   for (const name in after) {

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { vaccinationSchema, type Vaccination, type Vaccine } from './animals';
 import type { IsoDate } from './dates';
-import { convertEmptyToNull, createLengthCheck, textFieldSchema } from './form-fields';
-import { MAX_NOTES_LENGTH } from './limits';
+import { convertEmptyToNull, textFieldSchema } from './form-fields';
 
 export interface VaccinationFormInput {
   vaccine: Vaccine;
@@ -30,14 +29,3 @@ export function createVaccinationFormSchema({
     vet: textFieldSchema.transform(convertEmptyToNull),
   });
 }
-
-/** Notes on a horse or a ride. Line breaks are kept. */
-export const notesFormSchema = z.object({
-  notes: z
-    .string()
-    .trim()
-    .refine(createLengthCheck(MAX_NOTES_LENGTH), 'notesTooLong')
-    .transform(convertEmptyToNull),
-});
-export type NotesFormInput = z.input<typeof notesFormSchema>;
-export type NotesFormValues = z.output<typeof notesFormSchema>;

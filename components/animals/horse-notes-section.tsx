@@ -17,9 +17,9 @@ function HorseNotesSheet({ horse, onClose }: { horse: Horse; onClose(): void }):
   const { editQueue } = useMemberServices();
   useRefetchHorseOnMount(horse.id);
 
-  function saveNotes(notes: string | null): Promise<void> {
+  function saveNotes(notes: string | null, baseNotes: string | null): Promise<void> {
     // Parsing removes the subcollections, which are not part of the horse's record.
-    const before = horseSchema.parse(horse);
+    const before = horseSchema.parse({ ...horse, notes: baseNotes });
     return editQueue.enqueueEdit({ kind: 'horseNotes', before, after: { ...before, notes } });
   }
 

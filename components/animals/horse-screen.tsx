@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AchievementsSection } from '@/components/profile/achievements-section';
+import { NoticesBanner } from '@/components/sync/notices-banner';
 import { FreshnessLabel } from '@/components/ui/freshness-label';
 import { Screen, StackHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { getEditedHorseId } from '@/domain/edit-merging';
 import type { HorseProfile } from '@/domain/horse-profile';
 import { useHorse } from '@/hooks/animals/use-horse';
 import { useAchievements } from '@/hooks/profile/use-achievements';
+import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 import { mergeQueryStatus } from '@/hooks/use-cached-query';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -28,6 +31,7 @@ function formatTransponderNo(transponderNo: string): string {
 function HorseSections({ horse }: { horse: HorseProfile }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const notices = useSyncStatus().notices.filter(({ edit }) => getEditedHorseId(edit) === horse.id);
   const born = t('animals.born', { date: formatDate(horse.birthDate) });
   const owner = t('animals.owner', { name: horse.ownerName ?? t('animals.pedigree.unknown') });
   return (
@@ -40,6 +44,7 @@ function HorseSections({ horse }: { horse: HorseProfile }): ReactNode {
       >
         <MedalSummary medals={horse.medals} />
       </AnimalHero>
+      <NoticesBanner count={notices.length} />
       <VaccinationsSection horse={horse} />
       <PedigreeSection horse={horse} />
       <RegistrySection>

@@ -13,8 +13,9 @@ import { Section } from '@/components/ui/section';
 import { ValueRow } from '@/components/ui/value-row';
 import { useAdapters, useMemberServices } from '@/context/services-context';
 import type { Member } from '@/domain/member';
-import { profileFormSchema, type ProfileFormInput } from '@/domain/profile-form';
-import { areRecordsEqual } from '@/domain/record-edits';
+import { createProfileChangesSchema, type ProfileFormInput } from '@/domain/profile-form';
+import { getChangedFields } from '@/domain/record-edits';
+import { useEditBase } from '@/hooks/sync/use-edit-base';
 import { useEditSubmission } from '@/hooks/sync/use-edit-submission';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useMember } from '@/hooks/use-member';
@@ -48,16 +49,18 @@ function ProfileForm({ member }: { member: Member }): ReactNode {
   const submission = useEditSubmission();
   const savedInput = getFormInput(member);
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: zodResolver(createProfileChangesSchema(savedInput)),
     mode: 'onTouched',
     // A refetch updates only the fields that the member has not changed.
     values: savedInput,
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepTouched: true },
   });
-  const hasChanges = !areRecordsEqual(savedInput, useWatch({ control }));
+  const changes = getChangedFields(savedInput, useWatch({ control }));
+  const hasChanges = Object.keys(changes).length > 0;
+  const before = useEditBase(member, changes);
   const saveProfile = handleSubmit((values) =>
     submission.submitEdit(
-      { kind: 'profile', before: member, after: { ...member, ...values } },
+      { kind: 'profile', before, after: { ...before, ...values } },
       t('profile.form.saved'),
     ),
   );

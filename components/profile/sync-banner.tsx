@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoticesBanner } from '@/components/sync/notices-banner';
 import { Banner } from '@/components/ui/banner';
 import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -14,10 +15,7 @@ export function SyncBanner(): ReactNode {
   const { notices, pendingEdits, hasUnreadableData } = useSyncStatus();
   const openStatus = (): void => router.push('/sync-status');
 
-  if (notices.length > 0) {
-    const message = t('profile.attention.notices', { count: notices.length });
-    return <Banner tone="danger" message={message} onPress={openStatus} />;
-  }
+  if (notices.length > 0) return <NoticesBanner count={notices.length} />;
   if (hasUnreadableData) {
     return (
       <Banner tone="warning" message={t('profile.attention.unreadable')} onPress={openStatus} />

@@ -33,7 +33,9 @@ export function RideNotes({ ride }: { ride: HistoryRide }): ReactNode {
           title={t('rides.notes.sheetTitle')}
           notes={ride.notes}
           placeholder={t('rides.notes.placeholder')}
-          onSave={(notes) => queueRideNotes(services, ride, notes)}
+          onSave={(notes, baseNotes) =>
+            queueRideNotes(services, { ...ride, notes: baseNotes }, notes)
+          }
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/services-context';
 import { MAX_NOTES_LENGTH } from '@/domain/limits';
-import { notesFormSchema } from '@/domain/vaccination-form';
+import { notesFormSchema } from '@/domain/notes-form';
+import { useEditBase } from '@/hooks/sync/use-edit-base';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -20,8 +21,11 @@ interface NotesSheetProps {
   /** A newer value replaces the field's text only until the member has typed. */
   notes: string | null;
   placeholder?: string;
-  /** Called only for a change. The sheet closes when it resolves, and stays when it rejects. */
-  onSave(notes: string | null): Promise<unknown>;
+  /**
+   * Called only for a change; `baseNotes` is the value that the member typed over. The sheet closes
+   * when it resolves, and stays when it rejects.
+   */
+  onSave(notes: string | null, baseNotes: string | null): Promise<unknown>;
   onClose(): void;
 }
 
@@ -43,9 +47,11 @@ export function NotesSheet({
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const text = useWatch({ control, name: 'notes' });
+  const hasChanges = text !== (notes ?? '');
+  const base = useEditBase({ notes }, hasChanges ? { notes: text } : {});
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (newNotes: string | null) => {
-      if (newNotes !== notes) await onSave(newNotes);
+      if (hasChanges && newNotes !== base.notes) await onSave(newNotes, base.notes);
     },
     onSuccess: () => {
       device.playHaptic('success');
@@ -54,7 +60,7 @@ export function NotesSheet({
   });
 
   return (
-    <FormSheet title={title} hasChanges={text !== (notes ?? '')} onClose={onClose}>
+    <FormSheet title={title} hasChanges={hasChanges} onClose={onClose}>
       <FormField
         control={control}
         name="notes"

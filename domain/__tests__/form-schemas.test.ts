@@ -1,5 +1,6 @@
+import { notesFormSchema } from '@/domain/notes-form';
 import { profileFormSchema } from '@/domain/profile-form';
-import { createVaccinationFormSchema, notesFormSchema } from '@/domain/vaccination-form';
+import { createVaccinationFormSchema } from '@/domain/vaccination-form';
 
 import {
   ACCEPTED_NOTES_CASES,

@@ -11,6 +11,7 @@ import {
 import { createTestHorse, createTestMember, createUnclaimedMember } from '@/dev/testing/fixtures';
 import { renderApp, type RenderedApp } from '@/dev/testing/render-app';
 import type { Horse } from '@/domain/animals';
+import { getHorsesResource } from '@/services/animals/horses-resource';
 
 async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -45,6 +46,16 @@ async function pickDate(date: string): Promise<void> {
 async function typeNotes(text: string): Promise<void> {
   await pressButton('Add notes');
   fireEvent.changeText(await screen.findByPlaceholderText(/^Feed/), text);
+}
+
+async function changeOnServer(
+  { services }: RenderedApp,
+  path: string,
+  changes: object,
+): Promise<void> {
+  await adminFirestore.doc(path).update(changes);
+  const scope = services.memberServices.getState();
+  await act(async () => scope?.cache.refreshData(getHorsesResource(scope)));
 }
 
 beforeAll(() => setLogLevel('silent'));
@@ -149,6 +160,22 @@ describe('vaccinations', () => {
     expect(await screen.findByText('Dr. Weiß · Waiting to sync')).toBeVisible();
   });
 
+  it('lets the office win in a field that it changed while the member typed there', async () => {
+    const owner = await createTestOwner();
+    const dose = await createTestVaccination(owner.horse);
+    const app = await openHorse(owner);
+    await pressButton(/Dr\. Roth/);
+    fireEvent.changeText(await screen.findByLabelText('Vet (optional)'), 'Dr. Weiß');
+    const path = `horses/${owner.horse.id}/vaccinations/${dose.id}`;
+    await changeOnServer(app, path, { vet: 'Dr. Lang', vaccine: 'tetanus' });
+    await screen.findByRole('radio', { name: 'Tetanus', checked: true });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('A change of yours wasn’t saved')).toBeVisible();
+    expect(await getServerDoses(owner.horse)).toMatchObject([{ vet: 'Dr. Lang' }]);
+  });
+
   it('deletes a dose after a confirmation', async () => {
     const owner = await createTestOwner();
     await createTestVaccination(owner.horse);
@@ -174,6 +201,19 @@ describe('vaccinations', () => {
 });
 
 describe('notes', () => {
+  it('keeps the member’s text in a notice when the notes changed while they typed', async () => {
+    const owner = await createTestOwner();
+    const app = await openHorse(owner);
+    await typeNotes('Soak the hay.');
+    await changeOnServer(app, `horses/${owner.horse.id}`, { notes: 'No oats.' });
+    await screen.findByText('No oats.', { includeHiddenElements: true });
+
+    await pressButton('Save');
+    await pressButton('A change of yours wasn’t saved');
+
+    expect(await screen.findByText('Soak the hay.')).toBeVisible();
+  });
+
   it('names the limit of 2,000 characters', async () => {
     await openHorse(await createTestOwner());
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore/lite';
 
 import { adminFirestore } from '@/dev/emulator-admin';
+import { PathBuilder } from '@/dev/rides/path-builder';
 import { createTestOwner } from '@/dev/testing/animal-fixtures';
 import {
   createTestHorse,
@@ -12,14 +13,17 @@ import {
 } from '@/dev/testing/fixtures';
 import { renderApp, type RenderedApp } from '@/dev/testing/render-app';
 import { getLocalDate } from '@/domain/dates';
+import type { Member } from '@/domain/member';
+import { buildContinuousTrack } from '@/domain/rides/track';
 import { getMemberResource } from '@/services/member-resource';
+import { saveRide } from '@/services/rides/saved-rides';
 
 async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function openForm(): Promise<RenderedApp & TestMember> {
-  const testMember = await createTestMember();
+async function openForm(overrides: Partial<Member> = {}): Promise<RenderedApp & TestMember> {
+  const testMember = await createTestMember(overrides);
   const app = await renderApp({ account: testMember.account, path: '/edit-profile' });
   await screen.findByLabelText('Zip code');
   return { ...app, ...testMember };
@@ -50,6 +54,24 @@ async function launchWithDraft(): Promise<void> {
     wasSent: false,
   };
   await act(async () => services.memberServices.getState()?.entryDrafts.putItem(draft));
+}
+
+async function launchWithUnsentRide(): Promise<void> {
+  const { services, adapters } = await renderApp({ account: (await createTestMember()).account });
+  await screen.findByText('Clara Brandt');
+  act(() => adapters.setOnline(false));
+  const track = buildContinuousTrack(new PathBuilder().move(60, 2).fixes);
+  const scope = services.memberServices.getState();
+  await act(async () => scope && saveRide(scope, { rideId: 'ride', horseId: null, track }, null));
+}
+
+async function changeOnServer(
+  { services, member }: RenderedApp & TestMember,
+  changes: Partial<Member>,
+): Promise<void> {
+  await adminFirestore.doc(`members/${member.id}`).update(changes);
+  const scope = services.memberServices.getState();
+  await act(async () => scope?.cache.refreshData(getMemberResource(scope)));
 }
 
 beforeAll(() => setLogLevel('silent'));
@@ -148,6 +170,14 @@ describe('profile', () => {
     expect(await screen.findByText(/^Not sent yet: 1 change\./)).toBeOnTheScreen();
   });
 
+  it('counts an unsent ride once before signing out', async () => {
+    await launchWithUnsentRide();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^Not sent yet: 1 ride\./)).toBeOnTheScreen();
+  });
+
   it('warns about a draft before signing out', async () => {
     await launchWithDraft();
 
@@ -205,19 +235,65 @@ describe('edit form', () => {
   });
 
   it('keeps typed text when a refetch changes the record', async () => {
-    const { services, member } = await openForm();
+    const app = await openForm();
     fireEvent.changeText(screen.getByLabelText('City'), 'Köln');
-    await adminFirestore.doc(`members/${member.id}`).update({ city: 'Berlin', zip: '10115' });
 
-    const scope = services.memberServices.getState();
-    await act(async () => scope?.cache.refreshData(getMemberResource(scope)));
+    await changeOnServer(app, { city: 'Berlin', zip: '10115' });
 
     expect(await screen.findByDisplayValue('10115')).toBeVisible();
     expect(screen.getByLabelText('City')).toHaveDisplayValue('Köln');
   });
+
+  it('lets the office win in a field that it changed while the member typed there', async () => {
+    const app = await openForm();
+    fireEvent.changeText(screen.getByLabelText('City'), 'Köln');
+    await changeOnServer(app, { city: 'Berlin', zip: '10115' });
+    await screen.findByDisplayValue('10115');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('A change of yours wasn’t saved')).toBeVisible();
+    expect(screen.getByText('Mühlenweg 8, 10115 Berlin')).toBeVisible();
+  });
+
+  it('saves typed text when a refetch changed only another field', async () => {
+    const app = await openForm();
+    fireEvent.changeText(screen.getByLabelText('City'), 'Köln');
+    await changeOnServer(app, { zip: '50667' });
+    await screen.findByDisplayValue('50667');
+
+    await pressButton('Save');
+
+    const serverMember = adminFirestore.doc(`members/${app.member.id}`);
+    await waitFor(async () =>
+      expect((await serverMember.get()).data()).toMatchObject({ zip: '50667', city: 'Köln' }),
+    );
+  });
+
+  it('saves a change beside an office value that the form would refuse', async () => {
+    const { member } = await openForm({ phone: '0221/123-45' });
+
+    await saveField('City', 'Köln');
+
+    const serverMember = adminFirestore.doc(`members/${member.id}`);
+    await waitFor(async () =>
+      expect((await serverMember.get()).data()).toMatchObject({
+        phone: '0221/123-45',
+        city: 'Köln',
+      }),
+    );
+  });
 });
 
 describe('sync status', () => {
+  it('lists an unsent ride with its date', async () => {
+    await launchWithUnsentRide();
+
+    await pressButton('1 change is waiting to sync');
+
+    expect(await screen.findByText(/^Ride of \d+ Jun/)).toBeVisible();
+  });
+
   it('lists an offline edit with its text', async () => {
     await saveZipOffline();
 

@@ -15,9 +15,9 @@ export const profile: TranslationOf<typeof english> = {
   status: { active: 'Aktiv', lapsed: 'Abgelaufen', suspended: 'Gesperrt' },
   statusHelp: {
     lapsed:
-      'Deine Mitgliedschaft ist abgelaufen, daher kannst du nicht nennen. Alles andere geht weiterhin. Zum Verlängern schreib an {{email}}.',
+      'Deine Mitgliedschaft ist abgelaufen, daher kannst du nicht nennen. Alles andere kannst du weiter nutzen. Zum Verlängern schreib an {{email}}.',
     suspended:
-      'Deine Mitgliedschaft ist gesperrt, daher kannst du nicht nennen. Alles andere geht weiterhin. Bei Fragen schreib an {{email}}.',
+      'Deine Mitgliedschaft ist gesperrt, daher kannst du nicht nennen. Alles andere kannst du weiter nutzen. Bei Fragen schreib an {{email}}.',
   },
   attention: {
     notices_one: 'Eine Änderung wurde nicht gespeichert',

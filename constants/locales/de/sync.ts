@@ -10,21 +10,23 @@ export const sync: TranslationOf<typeof english> = {
   offline:
     'Du bist offline. Deine Änderungen bleiben auf diesem Handy und werden übertragen, sobald du Empfang hast.',
   unreadable:
-    'Etwas auf diesem Handy Gespeichertes ist nicht lesbar und wurde nicht übertragen. Es bleibt erhalten. Starte die App neu oder aktualisiere sie.',
+    'Einige Daten auf diesem Handy sind nicht lesbar und wurden nicht übertragen. Sie bleiben erhalten. Starte die App neu oder aktualisiere sie.',
   empty: {
     title: 'Alles übertragen',
     message: 'Änderungen, die du ohne Empfang machst, warten hier auf die Übertragung.',
   },
   notices: {
     title: 'Nicht gespeichert',
-    conflict: 'Das wurde inzwischen an anderer Stelle geändert. Dieser Stand bleibt bestehen.',
+    conflict:
+      'Diese Daten wurden inzwischen an anderer Stelle geändert. Es gilt der dort gespeicherte Stand.',
     denied:
-      'Der Server des Verbands hat das nicht erlaubt. Vielleicht darfst du es nicht mehr ändern; die Geschäftsstelle hilft weiter.',
-    refused: 'Der Server des Verbands hat das nicht angenommen. Die Geschäftsstelle hilft weiter.',
+      'Der Server des Verbands hat die Änderung abgelehnt. Vielleicht fehlt dir inzwischen die Berechtigung; die Geschäftsstelle hilft weiter.',
+    refused:
+      'Der Server des Verbands hat die Änderung nicht angenommen. Die Geschäftsstelle hilft weiter.',
     yourText: 'Deine Änderung',
     copy: 'Deine Änderung kopieren',
     open: 'Öffnen',
-    dismiss: 'Entfernen',
+    dismiss: 'Verwerfen',
   },
   edits: {
     profile: 'Deine Kontaktdaten',
