@@ -1,10 +1,14 @@
 import type { LocationFix } from '@/domain/location-fix';
 
-import { getAngleDegrees, getDistanceM, getOffset } from './geometry';
-import { createStep, MIN_MOVING_SPEED_MPS, type Step, type StepListener } from './step';
-
-/** The receiver's speed at both ends describes a step only if the step is this short. */
-const MAX_RECEIVER_STEP_SECONDS = 15;
+import { dropLeadingDrift, dropTrailingDrift, hasSteadyHeading } from './path-shape';
+import {
+  createStep,
+  isConfirmedByReceiver,
+  isReceiverStanding,
+  MIN_MOVING_SPEED_MPS,
+  type Step,
+  type StepListener,
+} from './step';
 
 /** The position of a standing receiver stays within this radius, which grows with its error. */
 const MIN_DRIFT_RADIUS_M = 40;
@@ -14,35 +18,17 @@ const DRIFT_RADIUS_PER_ACCURACY = 3;
 const STANDING_DRIFT_RADIUS_M = 60;
 
 /** Displacement over path length. */
-const MIN_STRAIGHTNESS = 0.5;
+const MIN_SHORT_MOVE_STRAIGHTNESS = 0.9;
 
 /** A path of this many radii that has not left the radius is either drift or arena work. */
 const MAX_PATH_RADII = 3;
+const UNSTEADY_START_RADII = 1.5;
 
-const MIN_ARENA_SPEED_MPS = 1;
-const MIN_REVERSAL_DEGREES = 110;
-const MAX_REVERSAL_RATIO = 0.15;
-
-function isReceiverMoving({ speedMps }: LocationFix): boolean {
-  return speedMps !== null && speedMps > MIN_MOVING_SPEED_MPS;
-}
-
-function isConfirmedByReceiver({ from, to, seconds }: Step): boolean {
-  return seconds <= MAX_RECEIVER_STEP_SECONDS && isReceiverMoving(from) && isReceiverMoving(to);
-}
-
-/** A horse keeps its heading from one step to the next, whereas noise often reverses. */
-function hasSteadyHeading(steps: readonly Step[]): boolean {
-  const directions = steps.map(({ from, to }) => getOffset(from, to));
-  const reversals = directions.filter((direction, index) => {
-    const previous = directions[index - 1];
-    return previous && getAngleDegrees(previous, direction) > MIN_REVERSAL_DEGREES;
-  });
-  return reversals.length <= MAX_REVERSAL_RATIO * steps.length;
-}
+/** A path inside the radius counts only at this speed, which drift does not sustain. */
+const MIN_CONFINED_SPEED_MPS = 1;
 
 /**
- * Passes on the steps above 0.5 m/s that are not drift of a standing receiver. A step that the
+ * Passes on the moving steps that are not drift of a standing receiver. A step that the
  * receiver's own speed confirms passes at once. Any other is buffered until the track leaves the
  * drift radius, or until the path inside the radius is long enough to judge by its shape.
  */
@@ -51,75 +37,89 @@ export class DriftFilter {
   private pathM = 0;
   /** The number of buffered steps at whose end the receiver reports standing. */
   private standingStepCount = 0;
-  private lastSample: LocationFix | null = null;
   private wasMoving = false;
 
   constructor(private readonly emit: StepListener) {}
 
   push(step: Step): void {
-    // A long gap or a dropped jump is no displacement.
-    if (step.from !== this.lastSample) this.flush();
-    if (isConfirmedByReceiver(step)) {
-      this.flush();
-      this.emit(step);
-      this.wasMoving = true;
-    } else if (step.speedMps > MIN_MOVING_SPEED_MPS) {
-      this.bufferStep(step);
-    }
-    this.lastSample = step.to;
+    if (!isConfirmedByReceiver(step)) return this.bufferStep(step);
+    this.flush(step.from);
+    this.emit(step);
+    this.wasMoving = true;
+  }
+
+  /** Settles the end of a move at a halt, before the drift of that halt can dilute it. */
+  endMove(): void {
+    if (!this.wasMoving && !this.isShortMove()) return;
+    this.buffer = dropTrailingDrift(this.buffer);
+    this.settleBuffer(true);
+    this.wasMoving = false;
   }
 
   /** Settles a path that is still inside the radius. It counts if it continues or starts a move. */
-  flush(): void {
+  flush(lastSample: LocationFix): void {
     const anchor = this.buffer[0]?.from;
-    if (anchor && this.lastSample) {
-      const isAdvancing = createStep(anchor, this.lastSample).speedMps > MIN_MOVING_SPEED_MPS;
-      this.settleBuffer((this.wasMoving || isAdvancing) && hasSteadyHeading(this.buffer));
+    if (this.wasMoving) {
+      this.endMove();
+    } else if (anchor) {
+      const isAdvancing = createStep(anchor, lastSample).speedMps > MIN_MOVING_SPEED_MPS;
+      this.settleBuffer(isAdvancing && !this.isMostlyStanding() && hasSteadyHeading(this.buffer));
+      this.wasMoving = false;
     }
-    this.wasMoving = false;
   }
 
   private bufferStep(step: Step): void {
     const displacement = createStep((this.buffer[0] ?? step).from, step.to);
     this.buffer.push(step);
     this.pathM += step.distanceM;
-    if (step.to.speedMps !== null && !isReceiverMoving(step.to)) this.standingStepCount++;
+    if (isReceiverStanding(step.to)) this.standingStepCount++;
 
     const radiusM = this.getRadiusM(displacement);
     if (displacement.distanceM >= radiusM) {
-      if (!this.isArenaWork(displacement.seconds)) this.dropLeadingDetour(step.to);
-      this.settleBuffer(true);
+      this.leaveRadius(displacement, radiusM);
     } else if (this.pathM >= MAX_PATH_RADII * radiusM) {
       this.settleBuffer(this.isArenaWork(displacement.seconds));
     }
   }
 
-  /** Drift before the horse sets off lengthens the path without bringing it closer to `end`. */
-  private dropLeadingDetour(end: LocationFix): void {
-    let remainingPathM = this.pathM;
-    for (const [index, { from, distanceM }] of this.buffer.entries()) {
-      if (getDistanceM(from, end) >= MIN_STRAIGHTNESS * remainingPathM) {
-        this.buffer = this.buffer.slice(index);
-        return;
-      }
-      remainingPathM -= distanceM;
+  /** Rare drift reaches the radius too, so an unsteady start has to go further. */
+  private leaveRadius({ distanceM, seconds }: Step, radiusM: number): void {
+    const isWindingPath = this.wasMoving && hasSteadyHeading(this.buffer);
+    const steps =
+      isWindingPath || this.isArenaWork(seconds) ? this.buffer : dropLeadingDrift(this.buffer);
+    if (this.wasMoving || hasSteadyHeading(steps) || distanceM >= UNSTEADY_START_RADII * radiusM) {
+      this.buffer = steps;
+      this.settleBuffer(true);
     }
   }
 
   private getRadiusM({ from, to }: Step): number {
     const accuracyM = Math.max(from.accuracyM ?? 0, to.accuracyM ?? 0);
-    const minRadiusM = this.isReceiverStanding() ? STANDING_DRIFT_RADIUS_M : MIN_DRIFT_RADIUS_M;
+    const minRadiusM = this.isMostlyStanding() ? STANDING_DRIFT_RADIUS_M : MIN_DRIFT_RADIUS_M;
     return Math.max(minRadiusM, DRIFT_RADIUS_PER_ACCURACY * accuracyM);
   }
 
-  private isReceiverStanding(): boolean {
+  private isMostlyStanding(): boolean {
     return this.standingStepCount > this.buffer.length / 2;
+  }
+
+  /** A move between two halts that is too brisk and too straight for drift. */
+  private isShortMove(): boolean {
+    const [first] = this.buffer;
+    const last = this.buffer.at(-1);
+    if (!first || !last || first === last || this.isMostlyStanding()) return false;
+    const displacement = createStep(first.from, last.to);
+    return (
+      displacement.distanceM >= this.getRadiusM(displacement) / 2 &&
+      displacement.distanceM >= MIN_SHORT_MOVE_STRAIGHTNESS * this.pathM &&
+      displacement.speedMps >= MIN_CONFINED_SPEED_MPS
+    );
   }
 
   private isArenaWork(elapsedSeconds: number): boolean {
     return (
-      this.pathM / elapsedSeconds >= MIN_ARENA_SPEED_MPS &&
-      !this.isReceiverStanding() &&
+      this.pathM / elapsedSeconds >= MIN_CONFINED_SPEED_MPS &&
+      !this.isMostlyStanding() &&
       hasSteadyHeading(this.buffer)
     );
   }

@@ -8,7 +8,7 @@ import {
   simplifyRoute,
   type Route,
 } from './route';
-import { isSampleDue, MAX_ACCURACY_M } from './sampling';
+import { isBoundaryFix, isSampleDue, MAX_ACCURACY_M } from './sampling';
 import { RideStatistics, type RideTotals } from './statistics';
 import type { Step } from './step';
 
@@ -41,14 +41,13 @@ export class LiveTrack {
   /** `fix` must be normalized. A late fix is ignored here, and counts when the ride stops. */
   addFix(fix: LocationFix): void {
     if (this.lastSample && this.lastFix && fix.timestampMs <= this.lastFix.timestampMs) return;
+    if (this.lastFix && isBoundaryFix(this.lastFix, fix)) this.sampleLastFix();
     this.lastFix = fix;
     if (isSampleDue(this.lastSample, fix)) this.addSample(fix);
   }
 
   endSegment(): void {
-    if (this.lastSample && this.lastFix && this.lastFix !== this.lastSample) {
-      this.addSample(this.lastFix);
-    }
+    this.sampleLastFix();
     this.statistics.endSegment();
     // A ride that has not moved yet keeps its position on the map.
     if (this.route.length === 0) this.route = this.getRoute();
@@ -69,6 +68,12 @@ export class LiveTrack {
     if (!this.lastSample || this.lastSample === this.routeEnd) return this.route;
     this.provisionalRoute ??= this.getExtendedRoute(this.lastSample);
     return this.provisionalRoute;
+  }
+
+  private sampleLastFix(): void {
+    if (this.lastSample && this.lastFix && this.lastFix !== this.lastSample) {
+      this.addSample(this.lastFix);
+    }
   }
 
   private addSample(sample: LocationFix): void {

@@ -2,10 +2,14 @@ import { SECOND_MS } from '@/domain/dates';
 import type { LocationFix } from '@/domain/location-fix';
 
 import { getDistanceM } from './geometry';
+import { isReceiverMoving } from './step';
 
 export const MAX_ACCURACY_M = 30;
 const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 const SAMPLE_DISTANCE_M = 10;
+
+/** A standing receiver's speed flickers up to this, and extra samples would only add its drift. */
+const MAX_STANDING_SPEED_NOISE_MPS = 1;
 
 /** The upload's precision: about 1 m, and 0.1 m/s. Time is in seconds and accuracy in metres. */
 export const UNITS_PER_DEGREE = 100_000;
@@ -59,11 +63,26 @@ export function isSampleDue(lastSample: LocationFix | undefined, fix: LocationFi
   );
 }
 
+/**
+ * Returns whether `fix` is the last one before a signal gap, a halt or a start. It is a sample even
+ * if it is not due, because a step across that boundary would count as a whole or not at all.
+ */
+export function isBoundaryFix(fix: LocationFix, nextFix: LocationFix): boolean {
+  const isBeforeGap = nextFix.timestampMs - fix.timestampMs > SAMPLE_INTERVAL_MS;
+  const isBeforeHaltOrStart =
+    isReceiverMoving(fix) !== isReceiverMoving(nextFix) &&
+    Math.max(fix.speedMps ?? 0, nextFix.speedMps ?? 0) > MAX_STANDING_SPEED_NOISE_MPS;
+  return isBeforeGap || isBeforeHaltOrStart;
+}
+
 /** Samples the normalized `fixes` of one segment. The last fix is always a sample. */
 export function selectSamples(fixes: readonly LocationFix[]): LocationFix[] {
   const samples: LocationFix[] = [];
   fixes.forEach((fix, index) => {
-    if (index === fixes.length - 1 || isSampleDue(samples.at(-1), fix)) samples.push(fix);
+    const nextFix = fixes[index + 1];
+    if (!nextFix || isBoundaryFix(fix, nextFix) || isSampleDue(samples.at(-1), fix)) {
+      samples.push(fix);
+    }
   });
   return samples;
 }

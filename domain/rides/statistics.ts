@@ -2,6 +2,7 @@ import type { LocationFix } from '@/domain/location-fix';
 
 import { getBonusMinutes, getOverlapSeconds, MIN_BONUS_MOVING_SECONDS } from './bonus';
 import { DriftFilter } from './drift-filter';
+import { HaltFilter } from './halt-filter';
 import { SpikeFilter } from './spike-filter';
 import type { Step, StepListener } from './step';
 import type { TimeRange, Track } from './track';
@@ -26,7 +27,7 @@ interface StepListeners {
   onCountedStep?: StepListener;
 }
 
-/** Accumulates totals at amortised constant cost: samples → spikes → drift → vehicles → totals. */
+/** Accumulates totals at amortised constant cost: spikes → halts → drift → vehicles → totals. */
 export class RideStatistics {
   private distanceM = 0;
   private movingSeconds = 0;
@@ -40,7 +41,12 @@ export class RideStatistics {
     this.listeners.onMovingStep?.(step);
     this.vehicleFilter.push(step);
   });
-  private readonly spikeFilter = new SpikeFilter((step) => this.driftFilter.push(step));
+  private readonly haltFilter = new HaltFilter({
+    onMovingStep: (step) => this.driftFilter.push(step),
+    onHalt: () => this.driftFilter.endMove(),
+    onInterruption: (lastSample) => this.driftFilter.flush(lastSample),
+  });
+  private readonly spikeFilter = new SpikeFilter((step) => this.haltFilter.push(step));
 
   constructor(private readonly listeners: StepListeners = {}) {}
 
@@ -51,7 +57,7 @@ export class RideStatistics {
 
   endSegment(): void {
     this.spikeFilter.flush();
-    this.driftFilter.flush();
+    this.haltFilter.flush();
     this.vehicleFilter.flush();
   }
 

@@ -63,6 +63,11 @@ it('previews 8 hours with a few dozen points', () => {
 });
 
 describe('LiveTrack', () => {
+  it('counts the end of a move once the horse stands', () => {
+    const { fixes } = new PathBuilder().move(610, 1.5).stand(20);
+    expect(createLiveTrack(fixes).getTotals().movingSeconds).toBe(610);
+  });
+
   it('never has more than 1,000 points', () => {
     const liveTrack = new LiveTrack();
     const pointCounts = normalizeFixes(longRideFixes).map((fix) => {

@@ -36,6 +36,38 @@ describe('moving time', () => {
     expect(getTotals(fixes).movingSeconds).toBe(900);
   });
 
+  it.each([
+    [899, 0],
+    [900, 15],
+  ])('earns for %i moving seconds between two halts %i bonus minutes', (seconds, bonusMinutes) => {
+    const path = new PathBuilder({ intervalSeconds: 1, getReceiverSpeed: (speedMps) => speedMps });
+    const { fixes } = path.stand(44).move(seconds, 1.5).stand(120);
+    expect(getTotals(fixes)).toMatchObject({ movingSeconds: seconds, bonusMinutes });
+  });
+
+  it('counts a slow walk in which single steps fall below 0.5 m/s', () => {
+    const path = new PathBuilder();
+    for (let index = 0; index < 60; index++) path.move(5, 0.8).move(5, 0.4).move(5, 0.8);
+    expect(getTotals(path.fixes).movingSeconds).toBe(900);
+  });
+
+  it('leaves out a halt of 5 s at a walk', () => {
+    const { fixes } = new PathBuilder().move(100, 1.5).stand(5).move(100, 1.5);
+    expect(getTotals(fixes).movingSeconds).toBe(200);
+  });
+
+  it('counts a move of 30 m between two halts', () => {
+    const { fixes } = new PathBuilder().stand(60).move(20, 1.5).stand(120);
+    expect(getTotals(fixes).movingSeconds).toBe(20);
+  });
+
+  it('counts slow switchbacks', () => {
+    const fixes = Array.from({ length: 181 }, (_, index) =>
+      createFix(index * 10, index * 3, 7.5 * Math.abs((index % 16) - 8)),
+    );
+    expect(getTotals(fixes).movingSeconds).toBe(1_800);
+  });
+
   it('counts nothing at 0.3 m/s', () => {
     const { fixes } = new PathBuilder({ intervalSeconds: 10 }).move(1_800, 0.3);
     expect(getTotals(fixes).movingSeconds).toBe(0);
@@ -60,6 +92,11 @@ describe('signal gaps and pauses', () => {
   it('counts 40 minutes around a 5-minute halt with no fixes', () => {
     const { fixes } = new PathBuilder().move(1_800, 1.5).skip(300).move(600, 1.5);
     expect(getTotals(fixes).movingSeconds).toBe(2_400);
+  });
+
+  it('counts the seconds between the last due sample and a halt with no fixes', () => {
+    const { fixes } = new PathBuilder({ intervalSeconds: 1 }).move(98, 1.5).skip(200).move(50, 1.5);
+    expect(getTotals(fixes).movingSeconds).toBe(148);
   });
 
   it('counts a 120 s gap that covers 200 m', () => {
