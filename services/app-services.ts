@@ -4,6 +4,7 @@ import { getAccountScopeName, type Account } from '@/domain/account';
 import type { Adapters } from '@/types/adapters';
 import { logWarning } from '@/utils/logger';
 
+import { getLinkedAccount } from './account/login';
 import { removeLoginData } from './account/login-data';
 import { BackendClient } from './backend-client';
 import type { DataScope } from './data-scope';
@@ -14,7 +15,7 @@ import { CACHE_SCOPE_NAME, QueryCache } from './query-cache';
 import { ReminderScheduler } from './reminders/reminder-scheduler';
 import { RideRecorder } from './rides/ride-recorder';
 import { ScopedStorage } from './scoped-storage';
-import { getLinkedAccount, Session } from './session';
+import { Session } from './session';
 import type { StoredValue } from './stored-value';
 
 /** The services that live as long as the process. They run with no view mounted, too. */

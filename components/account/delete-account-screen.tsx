@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,7 @@ function ItemGroup({ outcome, items }: ItemGroupProps): ReactNode {
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const sessionState = useSessionState();
   const [isConfirming, setIsConfirming] = useState(false);
   const { login } = sessionState;
@@ -75,12 +77,19 @@ export function DeleteAccountScreen(): ReactNode {
         {variant === 'linked' && (
           <ItemGroup outcome="kept" items={['membership', 'entries', 'animals']} />
         )}
-        <Column justify="flex-end" style={{ flexGrow: 1 }}>
+        <Column gap="sm" justify="flex-end" style={{ flexGrow: 1 }}>
           <Button
             variant="danger"
             label={t('account.delete.action')}
             onPress={() => setIsConfirming(true)}
           />
+          {sessionState.needsPassword && (
+            <Button
+              variant="link"
+              label={t('account.delete.keep')}
+              onPress={() => router.replace('/sign-in-again')}
+            />
+          )}
         </Column>
       </ScrollBody>
       {isConfirming && (

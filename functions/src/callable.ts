@@ -30,6 +30,16 @@ export function defineCallable<Input, Result>(
   });
 }
 
+/** Defines a callable that anyone may call, with input that matches `inputSchema`. */
+export function definePublicCallable<Input, Result>(
+  inputSchema: z.ZodType<Input>,
+  handleCall: (input: Input) => Promise<Result>,
+): CallableFunction<unknown, Promise<Result>> {
+  return onCall({ region: FUNCTIONS_REGION }, async ({ data }) =>
+    handleCall(parseInput(inputSchema, data)),
+  );
+}
+
 function parseInput<Input>(inputSchema: z.ZodType<Input>, data: unknown): Input {
   const result = inputSchema.safeParse(data ?? {});
   if (result.success) return result.data;

@@ -1,6 +1,7 @@
 export { claimMembership } from './claim-membership';
 export { deleteAccount } from './delete-account';
 export { deleteRide } from './delete-ride';
+export { getLoginStatus } from './get-login-status';
 export { indexDocument } from './index-document';
 export { submitEntry } from './submit-entry';
 export { syncRide } from './sync-ride';

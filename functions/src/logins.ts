@@ -1,14 +1,19 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/https';
 
-/** An ID token stays valid for up to an hour after its login is deleted. */
-export async function requireLogin(uid: string): Promise<void> {
+export async function hasLogin(uid: string): Promise<boolean> {
   try {
     await getAuth().getUser(uid);
+    return true;
   } catch (error) {
-    if (isUserNotFound(error)) throw new HttpsError('unauthenticated', 'The login is deleted.');
+    if (isUserNotFound(error)) return false;
     throw error;
   }
+}
+
+/** An ID token stays valid for up to an hour after its login is deleted. */
+export async function requireLogin(uid: string): Promise<void> {
+  if (!(await hasLogin(uid))) throw new HttpsError('unauthenticated', 'The login is deleted.');
 }
 
 /** Also succeeds if the login is already deleted. */

@@ -6,7 +6,7 @@ import { HeadlessApp, waitForState } from '@/dev/testing/headless-app';
 import { isCredentialRejected } from '@/services/account/login-requests';
 import type { Session } from '@/services/session';
 
-import { ALL_DATA, getPhoneData, signInWithData } from './session-fixtures';
+import { ALL_DATA, getPhoneData, signInWithData, UNSYNCED_DATA } from './session-fixtures';
 
 const NEW_PASSWORD = 'a new long password';
 const nodeFetch = globalThis.fetch;
@@ -174,6 +174,26 @@ describe('deleteAccount', () => {
     expect(await getSession().deleteAccount('wrong').catch(isCredentialRejected)).toBe(true);
 
     expect(await getPhoneData(app)).toEqual(ALL_DATA);
+  });
+
+  it('still checks the password after a lost request and a dropped user', async () => {
+    const { account } = await signInWithData(app);
+    await interruptDeletion(account, 'request');
+    await app.restart();
+
+    expect(await getSession().deleteAccount('wrong').catch(isCredentialRejected)).toBe(true);
+    expect(await getPhoneData(app)).toEqual(ALL_DATA);
+  });
+
+  it('keeps unsynced data at sign-out after a lost request and a dropped user', async () => {
+    const { account } = await signInWithData(app);
+    await interruptDeletion(account, 'request');
+    await app.restart();
+    await waitForState(getSession().store, (state) => state.needsPassword);
+
+    await getSession().signOut();
+
+    expect(await getPhoneData(app)).toEqual(UNSYNCED_DATA);
   });
 
   it.each<[string, () => Promise<void> | void]>([

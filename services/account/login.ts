@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Account } from '@/domain/account';
+
 export const loginSchema = z.object({
   uid: z.string(),
   email: z.string(),
@@ -17,6 +19,10 @@ export interface SessionState {
   login: Login | null;
   /** Firebase Auth has dropped the user. Stored data stays readable, and requests fail. */
   needsPassword: boolean;
+}
+
+export function getLinkedAccount(login: Login | null): Account | null {
+  return login?.memberId ? { uid: login.uid, memberId: login.memberId } : null;
 }
 
 /** Returns whether a deletion went unanswered, and the link or the Firebase user is gone. */

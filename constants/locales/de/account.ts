@@ -19,7 +19,7 @@ export const account: TranslationOf<typeof english> = {
   reset: {
     title: 'Passwort vergessen?',
     message:
-      'Gib deine E-Mail-Adresse ein. Wir schicken dir einen Link, mit dem du ein neues wählst.',
+      'Gib deine E-Mail-Adresse ein. Wir schicken dir einen Link, mit dem du ein neues Passwort wählst.',
     submit: 'Link senden',
     sentTitle: 'Schau in dein Postfach',
     sentMessage:
@@ -82,10 +82,10 @@ export const account: TranslationOf<typeof english> = {
     },
     confirmTitle: 'Konto wirklich löschen?',
     confirm: 'Endgültig löschen',
+    keep: 'Konto behalten und anmelden',
     done: 'Dein Konto wurde gelöscht',
     banner: 'Schließe das Löschen deines Kontos ab',
-    interrupted:
-      'Dein letzter Versuch wurde unterbrochen. Lösche noch einmal, um ihn abzuschließen.',
+    interrupted: 'Das Löschen wurde unterbrochen. Bitte starte es noch einmal.',
   },
   errors: {
     wrongCredentials: 'E-Mail oder Passwort stimmt nicht.',

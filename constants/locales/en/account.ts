@@ -75,6 +75,7 @@ export const account = {
     },
     confirmTitle: 'Delete your account?',
     confirm: 'Delete for good',
+    keep: 'Keep my account and sign in',
     done: 'Your account has been deleted',
     banner: 'Finish deleting your account',
     interrupted: 'Your last attempt was interrupted. Delete once more to finish.',
