@@ -3,7 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalNotification, NotificationAdapter, PermissionState } from '@/types/adapters';
 
 export interface InMemoryNotifications extends NotificationAdapter {
-  store: StoreApi<{ permission: PermissionState; scheduled: LocalNotification[] }>;
+  store: StoreApi<{
+    permission: PermissionState;
+    scheduled: LocalNotification[];
+    delivered: LocalNotification[];
+  }>;
   tapNotification(path: string): void;
 }
 
@@ -12,6 +16,7 @@ export function createInMemoryNotifications(): InMemoryNotifications {
   const store: InMemoryNotifications['store'] = createStore(() => ({
     permission: 'undetermined' as PermissionState,
     scheduled: [] as LocalNotification[],
+    delivered: [] as LocalNotification[],
   }));
   const tapListeners = new Set<(path: string) => void>();
   const getScheduledExcept = (id: string): LocalNotification[] =>
@@ -29,6 +34,7 @@ export function createInMemoryNotifications(): InMemoryNotifications {
     schedule: async (notification) =>
       store.setState({ scheduled: [...getScheduledExcept(notification.id), notification] }),
     cancel: async (id) => store.setState({ scheduled: getScheduledExcept(id) }),
+    dismissDelivered: async () => store.setState({ delivered: [] }),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

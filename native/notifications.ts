@@ -73,6 +73,8 @@ export function createNotificationAdapter(): NotificationAdapter {
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+    dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
+
     subscribeToTaps(listener) {
       let lastTapKey: string | null = null;
 

@@ -88,6 +88,8 @@ export interface NotificationAdapter {
   /** Replaces a scheduled notification that has the same id. */
   schedule(notification: LocalNotification, channelName: string): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes the delivered notifications from the tray. */
+  dismissDelivered(): Promise<void>;
   /** Also reports, once, the tap that launched the app. */
   subscribeToTaps(listener: (path: string) => void): Unsubscribe;
 }

@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -99,6 +100,11 @@ describe('schedule', () => {
   it('cancels by id', async () => {
     await createNotificationAdapter().cancel('influenza');
     expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('influenza');
+  });
+
+  it('dismisses the delivered notifications', async () => {
+    await createNotificationAdapter().dismissDelivered();
+    expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 
   it('shows a notification while the app is open', async () => {

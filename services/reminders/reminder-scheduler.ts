@@ -42,7 +42,7 @@ export class ReminderScheduler {
     private readonly clock: Clock,
   ) {}
 
-  /** Call this once the session is known, and on each change. It cancels an earlier account's. */
+  /** Call this once the session is known, and on each change. It removes an earlier account's. */
   async setAccount(account: Account | null): Promise<void> {
     const owner = account && getAccountScopeName(account);
     const isRestoredAccount = this.owner === undefined && owner !== null;
@@ -51,6 +51,9 @@ export class ReminderScheduler {
     if (isRestoredAccount) return;
     this.plan = EMPTY_PLAN;
     await this.reconcile();
+    await this.notifications
+      .dismissDelivered()
+      .catch((error: unknown) => logWarning('Could not dismiss the delivered reminders.', error));
   }
 
   /** Ignores the plan of an account that is no longer signed in. */
