@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { FormBody } from '@/components/ui/form-body';
 import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
@@ -16,6 +14,7 @@ import { useSessionState } from '@/hooks/use-session';
 
 import { CompletionScreen } from './completion-screen';
 import { LoginEmailField, PasswordField } from './credential-fields';
+import { SubmitFooter } from './submit-footer';
 
 export function ChangeEmailScreen(): ReactNode {
   const { t, i18n } = useTranslation();
@@ -45,10 +44,12 @@ export function ChangeEmailScreen(): ReactNode {
     );
   }
   const footer = (
-    <>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      <Button label={t('account.changeEmail.submit')} isBusy={isPending} onPress={submitForm} />
-    </>
+    <SubmitFooter
+      label={t('account.changeEmail.submit')}
+      isBusy={isPending}
+      onPress={submitForm}
+      errorMessage={errorMessage}
+    />
   );
   return (
     <Screen>

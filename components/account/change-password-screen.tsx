@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { FormBody } from '@/components/ui/form-body';
 import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
@@ -15,6 +13,7 @@ import { useReauthenticatedMutation } from '@/hooks/account/use-reauthenticated-
 
 import { CompletionScreen } from './completion-screen';
 import { PasswordField } from './credential-fields';
+import { SubmitFooter } from './submit-footer';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,10 +40,12 @@ export function ChangePasswordScreen(): ReactNode {
     );
   }
   const footer = (
-    <>
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      <Button label={t('account.changePassword.action')} isBusy={isPending} onPress={submitForm} />
-    </>
+    <SubmitFooter
+      label={t('account.changePassword.action')}
+      isBusy={isPending}
+      onPress={submitForm}
+      errorMessage={errorMessage}
+    />
   );
   return (
     <Screen>

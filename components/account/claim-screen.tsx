@@ -11,7 +11,9 @@ import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SCREEN_MARGIN, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useAppServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
 import type { BirthDateFields } from '@/domain/claim-form';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSessionState } from '@/hooks/use-session';
 import { logWarning } from '@/utils/logger';
 
@@ -22,9 +24,15 @@ export function ClaimScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useAppServices();
   const { login } = useSessionState();
+  const showToast = useShowToast();
+  const getErrorMessage = useErrorMessage();
   const [step, setStep] = useState<'memberNo' | 'birthDate'>('memberNo');
   const [memberNo, setMemberNo] = useState('');
   const [birthDate, setBirthDate] = useState<BirthDateFields>({ day: '', month: '', year: '' });
+
+  function signOut(): void {
+    session.signOut().catch((error: Error) => showToast(getErrorMessage(error), 'danger'));
+  }
 
   // The account may have been linked on another phone, or by a claim whose response was lost.
   useEffect(() => {
@@ -57,11 +65,7 @@ export function ClaimScreen(): ReactNode {
         <AppText variant="caption" color="muted" numberOfLines={1} style={styles.email}>
           {login?.email}
         </AppText>
-        <Button
-          variant="link"
-          label={t('account.signOut')}
-          onPress={() => void session.signOut()}
-        />
+        <Button variant="link" label={t('account.signOut')} onPress={signOut} />
       </Row>
       {step === 'memberNo' ? (
         <MemberNoStep

@@ -1,38 +1,37 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { FormBody } from '@/components/ui/form-body';
 import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
 import { useAppServices } from '@/context/services-context';
 import { createAccountFormSchema, type Credentials } from '@/domain/credentials';
-import { useAuthErrorMessage } from '@/hooks/account/use-auth-error-message';
+import { useAuthMutation } from '@/hooks/account/use-auth-mutation';
 
 import { LoginEmailField, PasswordField } from './credential-fields';
+import { SubmitFooter } from './submit-footer';
 
 export function CreateAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useAppServices();
-  const getAuthErrorMessage = useAuthErrorMessage();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createAccountFormSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { mutate, isPending, error } = useMutation({
+  const { submitValues, isPending, errorMessage } = useAuthMutation({
     mutationFn: (credentials: Credentials) => session.createAccount(credentials),
   });
-  const submitForm = handleSubmit((credentials) => mutate(credentials));
+  const submitForm = handleSubmit(submitValues);
 
   const footer = (
-    <>
-      {error && <Banner tone="danger" message={getAuthErrorMessage(error)} />}
-      <Button label={t('account.createAccount')} isBusy={isPending} onPress={submitForm} />
-    </>
+    <SubmitFooter
+      label={t('account.createAccount')}
+      isBusy={isPending}
+      onPress={submitForm}
+      errorMessage={errorMessage}
+    />
   );
   return (
     <Screen>

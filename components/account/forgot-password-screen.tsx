@@ -1,11 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormBody } from '@/components/ui/form-body';
 import { PageIntro } from '@/components/ui/page-intro';
@@ -13,40 +10,42 @@ import { Screen, StackHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useAppServices } from '@/context/services-context';
 import { passwordResetFormSchema } from '@/domain/credentials';
-import { useAuthErrorMessage } from '@/hooks/account/use-auth-error-message';
+import { useAuthMutation } from '@/hooks/account/use-auth-mutation';
 import { useGoBack } from '@/hooks/use-go-back';
 
 import { LoginEmailField } from './credential-fields';
+import { SubmitFooter } from './submit-footer';
 
 export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t, i18n } = useTranslation();
   const goBack = useGoBack();
   const { session } = useAppServices();
-  const getAuthErrorMessage = useAuthErrorMessage();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordResetFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const reset = useMutation({
-    mutationFn: (email: string) => session.sendPasswordReset(email, i18n.language),
+  const { submitValues, isPending, acceptedValues, errorMessage } = useAuthMutation({
+    mutationFn: ({ email }: { email: string }) => session.sendPasswordReset(email, i18n.language),
   });
-  const submitForm = handleSubmit(({ email }) => reset.mutate(email));
+  const submitForm = handleSubmit(submitValues);
 
   const footer = (
-    <>
-      {reset.error && <Banner tone="danger" message={getAuthErrorMessage(reset.error)} />}
-      <Button label={t('account.reset.submit')} isBusy={reset.isPending} onPress={submitForm} />
-    </>
+    <SubmitFooter
+      label={t('account.reset.submit')}
+      isBusy={isPending}
+      onPress={submitForm}
+      errorMessage={errorMessage}
+    />
   );
   return (
     <Screen>
       <StackHeader />
-      {reset.isSuccess ? (
+      {acceptedValues ? (
         <ScrollBody>
           <EmptyState
             icon="mail-open-outline"
             title={t('account.reset.sentTitle')}
-            message={t('account.reset.sentMessage', { email: reset.variables })}
+            message={t('account.reset.sentMessage', { email: acceptedValues.email })}
             action={{ label: t('account.reset.backToSignIn'), onPress: goBack }}
           />
         </ScrollBody>

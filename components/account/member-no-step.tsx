@@ -49,7 +49,7 @@ export function MemberNoStep({ initialMemberNo, onContinue }: MemberNoStepProps)
         <Button
           variant="link"
           label={t('account.delete.unlinked.action')}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </Column>
     </FormBody>

@@ -27,7 +27,7 @@ export function PasswordNeededBanner(): ReactNode {
         tone="warning"
         icon="key"
         message={t(isDeleting ? 'account.delete.banner' : 'account.signInAgain.banner')}
-        onPress={() => router.push(isDeleting ? '/delete-account' : '/sign-in-again')}
+        onPress={() => router.navigate(isDeleting ? '/delete-account' : '/sign-in-again')}
       />
     </View>
   );

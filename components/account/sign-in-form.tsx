@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,7 +11,7 @@ import { Column } from '@/components/ui/layout';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useAppServices } from '@/context/services-context';
 import { signInFormSchema, type Credentials } from '@/domain/credentials';
-import { useAuthErrorMessage } from '@/hooks/account/use-auth-error-message';
+import { useAuthMutation } from '@/hooks/account/use-auth-mutation';
 
 import { LoginEmailField, PasswordField } from './credential-fields';
 
@@ -23,15 +22,14 @@ export function SignInForm({ initialEmail = '' }: { initialEmail?: string }): Re
   const { t } = useTranslation();
   const router = useRouter();
   const { session } = useAppServices();
-  const getAuthErrorMessage = useAuthErrorMessage();
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInFormSchema),
     defaultValues: { email: initialEmail, password: '' },
   });
-  const { mutate, isPending, error } = useMutation({
+  const { submitValues, isPending, errorMessage } = useAuthMutation({
     mutationFn: (credentials: Credentials) => session.signIn(credentials),
   });
-  const submitForm = handleSubmit((credentials) => mutate(credentials));
+  const submitForm = handleSubmit(submitValues);
 
   return (
     <Column gap="md">
@@ -41,13 +39,13 @@ export function SignInForm({ initialEmail = '' }: { initialEmail?: string }): Re
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
-      {error && <Banner tone="danger" message={getAuthErrorMessage(error)} />}
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
       <Button
         variant="link"
         label={t('account.forgotPassword')}
         style={styles.forgotPassword}
         onPress={() =>
-          router.push({ pathname: '/forgot-password', params: { email: getValues('email') } })
+          router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } })
         }
       />
       <Button label={t('account.signIn')} isBusy={isPending} onPress={submitForm} />

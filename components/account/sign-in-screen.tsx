@@ -33,7 +33,7 @@ export function SignInScreen(): ReactNode {
           <Button
             variant="secondary"
             label={t('account.createAccount')}
-            onPress={() => router.push('/create-account')}
+            onPress={() => router.navigate('/create-account')}
           />
         </Column>
         <Column justify="flex-end" style={styles.documents}>
@@ -41,7 +41,7 @@ export function SignInScreen(): ReactNode {
             variant="link"
             icon="book-outline"
             label={t('account.publicDocuments')}
-            onPress={() => router.push('/public-documents')}
+            onPress={() => router.navigate('/public-documents')}
           />
         </Column>
       </FormBody>
