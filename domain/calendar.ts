@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { addDays, addMonths, type IsoDate, type IsoMonth } from './dates';
 import type { Tournament } from './tournament';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 type DateRange = Pick<Tournament, 'startDate' | 'endDate'>;
 

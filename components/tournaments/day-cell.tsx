@@ -39,16 +39,19 @@ export function DayCell({
         count: tournamentCount,
       })}
       onPress={() => onPress()}
-      style={[
-        styles.cell,
-        isToday && { backgroundColor: colors.accentFill },
-        isSelected && { backgroundColor: colors.accent },
-      ]}
     >
-      <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : unselectedColor}>
-        {Number(date.slice(-2))}
-      </AppText>
-      {tournamentCount > 0 && <View style={[styles.marker, { backgroundColor: markerColor }]} />}
+      <View
+        style={[
+          styles.cell,
+          isToday && { backgroundColor: colors.accentFill },
+          isSelected && { backgroundColor: colors.accent },
+        ]}
+      >
+        <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : unselectedColor}>
+          {Number(date.slice(-2))}
+        </AppText>
+        {tournamentCount > 0 && <View style={[styles.marker, { backgroundColor: markerColor }]} />}
+      </View>
     </Touchable>
   );
 }
@@ -56,6 +59,7 @@ export function DayCell({
 const styles = StyleSheet.create({
   cell: {
     minHeight: TARGET_SIZE.minimum,
+    marginHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.tile,

@@ -5,14 +5,16 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import { SPACING } from '@/constants/theme';
-import { getMonthWeeks, includesDate } from '@/domain/calendar';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { DAYS_PER_WEEK, getMonthWeeks, includesDate } from '@/domain/calendar';
 import { addMonths, type IsoDate, type IsoMonth } from '@/domain/dates';
 import type { Tournament } from '@/domain/tournament';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { DayCell } from './day-cell';
 import { StepperHeader } from './stepper-header';
+
+const BORDER_WIDTH = 1;
 
 interface MonthGridProps {
   month: IsoMonth;
@@ -75,6 +77,15 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm, paddingTop: SPACING.xs },
+  // On the narrowest phones the card extends into the screen margin, to keep the days' target size.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * TARGET_SIZE.minimum + 2 * BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    paddingHorizontal: 0,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   weekdays: { paddingBottom: SPACING.xs },
 });
