@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { useAppServices } from '@/context/services-context';
 import { useLocationFlow } from '@/hooks/rides/use-location-flow';
 import { useRecorderState } from '@/hooks/rides/use-recorder-state';
-import { useSelectedHorseId } from '@/hooks/rides/use-ride-horses';
+import { useHorseSelection } from '@/hooks/rides/use-ride-horses';
 
 import { RideHorsePicker } from './horse-picker';
 import { LocationNotice } from './location-notice';
@@ -21,7 +21,7 @@ export function RideStarter(): ReactNode {
   const router = useRouter();
   const { recorder } = useAppServices();
   const state = useRecorderState();
-  const [horseId, selectHorse] = useSelectedHorseId();
+  const { horseId, isLoading: isLoadingHorse, selectHorse } = useHorseSelection();
   const flow = useLocationFlow(async (notice) => {
     await recorder.start(horseId, notice);
     router.navigate('/recording');
@@ -36,7 +36,9 @@ export function RideStarter(): ReactNode {
           icon="play"
           label={t('rides.start')}
           isDisabled={flow.problem !== null}
-          isBusy={state.phase === 'loading' || (flow.isBusy && flow.step === null)}
+          isBusy={
+            state.phase === 'loading' || isLoadingHorse || (flow.isBusy && flow.step === null)
+          }
           onPress={flow.begin}
           style={styles.start}
         />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +11,12 @@ import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { MINUTE_MS } from '@/domain/dates';
 import { notesFormSchema } from '@/domain/notes-form';
 import type { Recording } from '@/domain/rides/recording';
-import { getMapRoute } from '@/domain/rides/route';
 import { analyzeTrack } from '@/domain/rides/statistics';
-import { trimTrack, type Track } from '@/domain/rides/track';
+import type { Track } from '@/domain/rides/track';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
 import { useHorseName } from '@/hooks/rides/use-ride-horses';
 import { useSaveRecording } from '@/hooks/rides/use-save-recording';
+import { useTrimmedTrack } from '@/hooks/rides/use-trimmed-track';
 
 import { RideOverview } from './ride-overview';
 import { SummaryActions } from './summary-actions';
@@ -41,16 +41,13 @@ export function RideSummaryScreen({
   const { isDirty } = useFormState({ control });
   const [trimmedMinutes, setTrimmedMinutes] = useState(0);
   const endedAt = track.endedAt - trimmedMinutes * MINUTE_MS;
-  // Analysing a long track takes several frames, so the slider does not wait for it.
-  const trimmedTrack = trimTrack(track, useDeferredValue(endedAt));
-  const analysis = analyzeTrack(trimmedTrack);
+  const { range, route, totals } = useTrimmedTrack(track, endedAt);
   const lastStep = analyzeTrack(track).stepsBySegment.flat().at(-1);
-  const timeRange = formatTimeRange(trimmedTrack);
   const { stopReason } = recording;
 
   const actions = (
     <SummaryActions
-      totals={analysis.totals}
+      totals={totals}
       isSaving={saving.isPending}
       saveError={saving.error}
       onSave={() => void handleSubmit(({ notes }) => saving.mutate({ notes, endedAt }))()}
@@ -58,12 +55,15 @@ export function RideSummaryScreen({
   );
   return (
     <Screen>
-      <StackHeader title={horseName ?? t('rides.summary.title')} subtitle={timeRange} />
+      <StackHeader
+        title={horseName ?? t('rides.summary.title')}
+        subtitle={formatTimeRange(range)}
+      />
       <FormBody footer={actions}>
         {stopReason && stopReason !== 'member' && (
           <Banner tone="warning" message={t(`rides.summary.stopReason.${stopReason}`)} />
         )}
-        <RideOverview route={getMapRoute(trimmedTrack, analysis)} totals={analysis.totals} />
+        <RideOverview route={route} totals={totals} />
         <FormField
           control={control}
           name="notes"

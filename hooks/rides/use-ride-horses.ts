@@ -10,17 +10,31 @@ export function useHorseName(): (horseId: string | null) => string | undefined {
   return (horseId) => horses?.find((horse) => horse.id === horseId)?.name;
 }
 
-/** Returns the horse for the next ride: the latest choice, or before any choice the first horse. */
-export function useSelectedHorseId(): [string | null, (horseId: string | null) => void] {
-  const { settings } = useMemberServices().rides;
-  const horses = useHorses().data;
-  const { horseId = horses?.[0]?.id ?? null } = useStore(settings.store).value;
-  const isAvailable = horses?.some((horse) => horse.id === horseId) ?? true;
+interface HorseSelection {
+  horseId: string | null;
+  /** `horseId` is not known yet. It is false once the horses have failed to load. */
+  isLoading: boolean;
+  selectHorse(horseId: string | null): void;
+}
 
-  const selectHorse = (selectedId: string | null): void => {
-    settings
-      .updateValue((value) => ({ ...value, horseId: selectedId }))
-      .catch((error: unknown) => logWarning('Could not store the selected horse.', error));
+/** Returns the horse for the next ride: the latest choice, or before any choice the first horse. */
+export function useHorseSelection(): HorseSelection {
+  const { settings } = useMemberServices().rides;
+  const { data: horses, error } = useHorses();
+  const { isLoaded, value: storedSettings } = useStore(settings.store);
+  const { horseId = horses?.[0]?.id ?? null } = storedSettings;
+  const isAvailable = horses?.some((horse) => horse.id === horseId) ?? true;
+  const isAwaitingHorses = storedSettings.horseId === undefined && !horses && !error;
+
+  return {
+    horseId: isAvailable ? horseId : null,
+    isLoading: !isLoaded || isAwaitingHorses,
+    selectHorse(selectedId) {
+      settings
+        .updateValue((value) => ({ ...value, horseId: selectedId }))
+        .catch((writeError: unknown) =>
+          logWarning('Could not store the selected horse.', writeError),
+        );
+    },
   };
-  return [isAvailable ? horseId : null, selectHorse];
 }

@@ -32,9 +32,11 @@ async function startRide(): Promise<void> {
   await screen.findByRole('button', { name: 'Pause' });
 }
 
-async function rideMinutes(minutes: number): Promise<void> {
-  const path = new PathBuilder({ startMs: adapters.clock.getNow() }).move(minutes * 60, 2);
-  adapters.advanceClock(minutes * 60 * SECOND_MS);
+/** Moves at 2 m/s, and then stands. */
+async function rideMinutes(movingMinutes: number, standingMinutes = 0): Promise<void> {
+  const path = new PathBuilder({ startMs: adapters.clock.getNow() });
+  path.move(movingMinutes * 60, 2).stand(standingMinutes * 60);
+  adapters.advanceClock((movingMinutes + standingMinutes) * 60 * SECOND_MS);
   await adapters.location.deliverFixes(path.fixes);
 }
 
@@ -96,6 +98,15 @@ describe('before a ride', () => {
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
   });
 
+  it('records the first horse when Start is pressed as early as possible', async () => {
+    await createTestHorse(rider.member, { name: 'Dakota' });
+    await renderApp({ path: '/ride', account: rider.account, adapters });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Start ride', busy: false }));
+
+    expect(await screen.findByText('Elapsed · Dakota')).toBeVisible();
+  });
+
   it('remembers the horse after a restart', async () => {
     await createTestHorse(rider.member, { name: 'Dakota' });
     await createTestHorse(rider.member, { name: 'Willow' });
@@ -114,8 +125,7 @@ describe('during a ride', () => {
   it('shows the progress to the bonus', async () => {
     await startRide();
 
-    // Live figures are provisional, and can lag by the latest fix.
-    await rideMinutes(10.5);
+    await rideMinutes(10, 1);
 
     expect(
       await screen.findByRole('progressbar', { name: /^10 of 15 moving minutes/ }),
@@ -185,6 +195,15 @@ describe('the summary', () => {
     expect(
       await screen.findByText('The bonus starts at 15 moving minutes. This ride has 10.'),
     ).toBeVisible();
+  });
+
+  it('awards the bonus for exactly 15 moving minutes that end in a halt', async () => {
+    await startRide();
+    await rideMinutes(15, 3);
+
+    await press('Stop');
+
+    expect(await screen.findByText('15 bonus minutes')).toBeVisible();
   });
 
   it('saves the trimmed ride', async () => {

@@ -18,7 +18,7 @@ export const rides: TranslationOf<typeof english> = {
     rideCount_one: '{{count}} Ausritt',
     rideCount_other: '{{count}} Ausritte',
     byHorse: 'Nach Pferd',
-    byHorseTitle: 'Nach Pferd, {{year}}',
+    byHorseTitle: 'Bonus {{year}} nach Pferd',
     incomplete: 'Einige Monate fehlen noch auf diesem Handy. Die Summen können zu niedrig sein.',
   },
   horse: {
@@ -57,7 +57,7 @@ export const rides: TranslationOf<typeof english> = {
     background: {
       title: 'Auch in der Tasche aufzeichnen',
       message:
-        'Erlaube den Standort „Immer“, damit die Aufzeichnung bei gesperrtem Bildschirm zuverlässig weiterläuft. Du kannst auch ohne losreiten.',
+        'Erlaube den Standort „Immer“, damit die Aufzeichnung bei gesperrtem Bildschirm zuverlässig weiterläuft. Losreiten kannst du auch ohne diese Erlaubnis.',
       assurance: 'Die Aufzeichnung endet, sobald du pausierst oder stoppst.',
     },
   },
@@ -70,7 +70,7 @@ export const rides: TranslationOf<typeof english> = {
     emptyTitle: 'Noch keine Ausritte',
     emptyMessage:
       'Concho zeichnet deinen Ausritt per GPS auf und zählt ihn für den Reitzeit-Bonus.',
-    emptyYearTitle: 'Keine Ausritte in {{year}}',
+    emptyYearTitle: 'Keine Ausritte im Jahr {{year}}',
     emptyYearMessage: 'Wähle oben ein anderes Jahr, um deine übrigen Ausritte zu sehen.',
   },
   facts: {
@@ -78,7 +78,7 @@ export const rides: TranslationOf<typeof english> = {
     bonus: { title: 'Bonus ab 15 Minuten', message: 'Dann zählt jede Minute in Bewegung.' },
     breaks: {
       title: 'Pausen zählen nicht',
-      message: 'Stehen und schnelles Fahren fallen von selbst heraus.',
+      message: 'Stehzeiten und schnelle Fahrten zieht Concho selbst ab.',
     },
     offline: {
       title: 'Auch ohne Netz',
@@ -106,7 +106,7 @@ export const rides: TranslationOf<typeof english> = {
       searching: 'Suche GPS',
     },
     waitingForPosition: 'Deine Strecke erscheint hier, sobald das GPS dich gefunden hat',
-    minimize: 'Karte ausblenden, Ausritt behalten',
+    minimize: 'Karte ausblenden, ohne den Ausritt zu beenden',
     recentre: 'Karte zentrieren',
     pause: 'Pause',
     resume: 'Weiter',
@@ -169,7 +169,7 @@ export const rides: TranslationOf<typeof english> = {
     minutes_one: '{{count}} Bonusminute',
     minutes_other: '{{count}} Bonusminuten',
     earned: 'Jede Reitminute zählt.',
-    tooShort: 'Den Bonus gibt es ab 15 Minuten in Bewegung. Dieser Ausritt hat {{minutes}}.',
+    tooShort: 'Den Bonus gibt es ab 15 Minuten in Bewegung. Diesmal waren es {{minutes}} min.',
     overlap: '{{minutes}} min überschneiden sich mit einem anderen Ausritt und zählen nur einmal.',
   },
   notes: {
