@@ -36,7 +36,7 @@ export function ConditionsConsent({ isChecked, onToggle }: ConditionsConsentProp
         <CheckBox isChecked={isChecked} />
         <AppText variant="label">{acceptText}</AppText>
       </Touchable>
-      <Touchable role="link" onPress={() => router.push(conditionsRoute)} style={styles.target}>
+      <Touchable role="link" onPress={() => router.navigate(conditionsRoute)} style={styles.target}>
         <AppText variant="label" color="accent" style={styles.link}>
           {conditionsText}
         </AppText>

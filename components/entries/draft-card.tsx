@@ -49,13 +49,14 @@ export function DraftCard({ draft }: { draft: EntryDraft }): ReactNode {
         )}
         <Row gap="sm">
           <DeleteDraftButton draft={draft} isDisabled={isSubmitting} />
-          {!isBlocked && (
+          {/* If the server holds the sent draft, it would answer with that and ignore an edit. */}
+          {!isBlocked && !wasSent && (
             <IconButton
               icon="create-outline"
               label={t('entries.draft.edit')}
               isDisabled={isSubmitting}
               onPress={() =>
-                router.push({ pathname: '/tournament/[id]/enter', params: editParams })
+                router.navigate({ pathname: '/tournament/[id]/enter', params: editParams })
               }
             />
           )}

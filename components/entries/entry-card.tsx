@@ -33,7 +33,7 @@ export function EntryCard({ entry, placings, labels, today }: EntryCardProps): R
   const time = submittedAt === null ? null : formatDate(submittedAt, 'dayMonthTime');
 
   return (
-    <Card onPress={() => router.push({ pathname: '/entry/[id]', params: { id } })}>
+    <Card onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id } })}>
       <Column gap="md">
         <TournamentSummary
           tournament={tournament}

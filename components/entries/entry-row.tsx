@@ -16,7 +16,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
       title={getHorseName(entry)}
       subtitle={getClassNames(entry)}
       trailing={<EntryStatusChip status={entry.status} />}
-      onPress={() => router.push({ pathname: '/entry/[id]', params: { id: entry.id } })}
+      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
     />
   );
 }

@@ -23,18 +23,18 @@ export function AccountSection(): ReactNode {
           title={t('account.changeEmail.action')}
           subtitle={login?.email}
           leading={<Icon name="at-outline" color="muted" />}
-          onPress={() => router.push('/change-email')}
+          onPress={() => router.navigate('/change-email')}
         />
         <ListRow
           title={t('account.changePassword.action')}
           leading={<Icon name="key-outline" color="muted" />}
-          onPress={() => router.push('/change-password')}
+          onPress={() => router.navigate('/change-password')}
         />
         <ListRow
           title={t('account.delete.action')}
           titleColor="danger"
           leading={<Icon name="trash-outline" color="danger" />}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </RowGroup>
     </Section>

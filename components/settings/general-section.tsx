@@ -48,7 +48,7 @@ export function GeneralSection(): ReactNode {
           title={t('sync.title')}
           subtitle={t(`settings.sync.${syncSummary}`)}
           leading={<Icon {...SYNC_ICONS[syncSummary]} />}
-          onPress={() => router.push('/sync-status')}
+          onPress={() => router.navigate('/sync-status')}
         />
       </RowGroup>
       {isChoosingLanguage && (

@@ -34,7 +34,7 @@ export function TournamentCard({
   const { id, startDate, endDate, venueCity, status } = tournament;
 
   return (
-    <Card onPress={() => router.push({ pathname: '/tournament/[id]', params: { id } })}>
+    <Card onPress={() => router.navigate({ pathname: '/tournament/[id]', params: { id } })}>
       <TournamentSummary
         tournament={tournament}
         details={[formatDateRange(startDate, endDate), venueCity, regionName]}

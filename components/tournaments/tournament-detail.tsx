@@ -88,7 +88,7 @@ export function TournamentDetail(props: TournamentDetailProps): ReactNode {
         <Button
           label={t('tournaments.detail.enter')}
           isDisabled={blockerMessage !== null}
-          onPress={() => router.push({ pathname: '/tournament/[id]/enter', params: { id } })}
+          onPress={() => router.navigate({ pathname: '/tournament/[id]/enter', params: { id } })}
         />
       </ScreenFooter>
     </>

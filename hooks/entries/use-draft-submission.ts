@@ -14,7 +14,7 @@ export function useDraftSubmission(draftId: string): EntrySubmission {
   return useEntrySubmission(draftId, (outcome) => {
     if (outcome.kind === 'unanswered') showToast(t('entries.draft.unanswered'), 'danger');
     if (outcome.kind === 'answered' && navigation.isFocused()) {
-      router.push({ pathname: '/entry/[id]/receipt', params: { id: draftId } });
+      router.navigate({ pathname: '/entry/[id]/receipt', params: { id: draftId } });
     }
   });
 }

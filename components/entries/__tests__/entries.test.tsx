@@ -147,6 +147,15 @@ describe('drafts', () => {
     expect(await screen.findByRole('checkbox', { name: /Trail/ })).toBeChecked();
   });
 
+  it('cannot be edited while the server may hold it', async () => {
+    const scenario = await createEntryScenario();
+
+    await renderDraft(scenario, { ...buildTrailDraft(scenario), wasSent: true });
+
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Edit draft' })).toBeNull();
+  });
+
   it('is deleted after a confirmation', async () => {
     const scenario = await createEntryScenario();
     await renderDraft(scenario, buildTrailDraft(scenario));
@@ -208,6 +217,21 @@ describe('my entries', () => {
     await renderApp({ path: MY_ENTRIES_PATH, account: scenario.account });
 
     expect(await screen.findByText('Place 2 · Trail')).toBeVisible();
+  });
+
+  it('opens an entry once when its card is tapped twice', async () => {
+    const scenario = await createEntryScenario();
+    await insertTrailEntry(scenario);
+    await renderApp({ path: MY_ENTRIES_PATH, account: scenario.account });
+    const card = await screen.findByRole('button', { name: /Confirmed/ });
+
+    act(() => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    const options = { includeHiddenElements: true };
+    expect(await screen.findAllByText('You’re entered', options)).toHaveLength(1);
   });
 
   it('withdraws an entry after a confirmation', async () => {
