@@ -20,7 +20,7 @@ export const reminders: TranslationOf<typeof english> = {
       title: 'Nennungsentwürfe',
       description: 'Am Tag vor Nennschluss',
       offer:
-        'Ein Entwurf wird nie von selbst gesendet. Concho kann dich am Tag vor Nennschluss erinnern.',
+        'Ein Entwurf wird nie von selbst eingereicht. Concho kann dich am Tag vor Nennschluss erinnern.',
     },
     ride: {
       title: 'Lange Ausritte',
@@ -31,7 +31,7 @@ export const reminders: TranslationOf<typeof english> = {
   },
   permission: {
     title: 'Sollen wir dich erinnern?',
-    note: 'Nur Erinnerungen, nie Werbung. Welche, wählst du in den Einstellungen.',
+    note: 'Nur Erinnerungen, nie Werbung. In den Einstellungen schaltest du sie einzeln ab.',
     allow: 'Erinnerungen erlauben',
     notNow: 'Jetzt nicht',
     undetermined: 'Erlaube Mitteilungen, um erinnert zu werden',
@@ -50,8 +50,8 @@ export const reminders: TranslationOf<typeof english> = {
     body: '{{tournament}}: Du kannst noch bis {{deadline}} nennen.',
   },
   draftDeadline: {
-    title: 'Deine Nennung ist noch nicht gesendet',
-    body: '{{tournament}}: Sende die Nennung für {{horse}} bis {{deadline}}.',
+    title: 'Deine Nennung ist noch nicht eingereicht',
+    body: '{{tournament}}: Reiche die Nennung für {{horse}} bis {{deadline}} ein.',
   },
   longRide: {
     title: 'Reitest du noch?',

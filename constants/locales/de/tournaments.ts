@@ -30,7 +30,7 @@ export const tournaments: TranslationOf<typeof english> = {
   },
   empty: {
     filteredTitle: 'Kein Turnier passt',
-    filteredMessage: 'Versuche eine andere Region, einen anderen Monat oder Suchbegriff.',
+    filteredMessage: 'Ändere die Region, den Monat oder den Suchbegriff.',
     upcomingTitle: 'Noch keine Turniere geplant',
     upcomingMessage: 'Neue Termine erscheinen hier, sobald die Geschäftsstelle sie veröffentlicht.',
     monthTitle: 'Nichts im {{month}}',
