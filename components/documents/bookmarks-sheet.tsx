@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -13,6 +14,7 @@ import { SPACING } from '@/constants/theme';
 import type { StoredDocument } from '@/domain/documents/stored-document';
 import { useSearchIndexes } from '@/hooks/documents/use-search-indexes';
 import { useToggleBookmark } from '@/hooks/documents/use-toggle-bookmark';
+import { useErrorMessage } from '@/hooks/use-error-message';
 
 const PREVIEW_LENGTH = 80;
 
@@ -32,13 +34,15 @@ export function BookmarksSheet({
   onClose,
 }: BookmarksSheetProps): ReactNode {
   const { t } = useTranslation();
-  const toggleBookmark = useToggleBookmark(stored);
+  const { toggleBookmark, error } = useToggleBookmark(stored);
+  const getErrorMessage = useErrorMessage();
   const [index] = useSearchIndexes([stored]);
   // An update can be shorter than the version in which a bookmark was set.
   const pageNumbers = stored.bookmarkedPageNumbers.filter((pageNumber) => pageNumber <= pageCount);
 
   return (
     <Sheet title={t('documents.bookmarks.title')} onClose={onClose}>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {pageNumbers.length === 0 && (
         <EmptyState
           icon="bookmark-outline"

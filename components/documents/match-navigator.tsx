@@ -36,8 +36,8 @@ export function MatchNavigator({
   const { t } = useTranslation();
   const textScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
   const matches = useMemo(() => findMatchingPages(index, query), [index, query]);
-  const position = matches.findIndex((match) => match.pageNumber === pageNumber);
-  const currentMatch = matches[position];
+  const matchIndex = matches.findIndex((match) => match.pageNumber === pageNumber);
+  const currentMatch = matches[matchIndex];
 
   function goToAdjacentMatch(direction: 'next' | 'previous'): void {
     const match = findAdjacentMatch(matches, pageNumber, direction);
@@ -54,7 +54,7 @@ export function MatchNavigator({
         >
           <AppText variant="bodyStrong" color="accent" aria-live="polite">
             {currentMatch
-              ? t('documents.search.position', { position: position + 1, total: matches.length })
+              ? t('documents.search.position', { position: matchIndex + 1, total: matches.length })
               : t('documents.search.pageCount', { count: matches.length })}
           </AppText>
         </Touchable>

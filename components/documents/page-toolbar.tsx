@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
+import { useShowToast } from '@/context/toast-context';
 import type { StoredDocument } from '@/domain/documents/stored-document';
 import { useToggleBookmark } from '@/hooks/documents/use-toggle-bookmark';
+import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { BookmarksSheet } from './bookmarks-sheet';
 import { GoToPageSheet } from './go-to-page-sheet';
@@ -26,7 +28,11 @@ export function PageToolbar({
   onGoToPage,
 }: PageToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const toggleBookmark = useToggleBookmark(stored);
+  const showToast = useShowToast();
+  const getErrorMessage = useErrorMessage();
+  const { toggleBookmark } = useToggleBookmark(stored, (error) =>
+    showToast(getErrorMessage(error), 'danger'),
+  );
   const [openSheet, setOpenSheet] = useState<'bookmarks' | 'go-to-page' | null>(null);
   const isBookmarked = stored.bookmarkedPageNumbers.includes(pageNumber);
   const isLoading = pageCount === null;

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
@@ -40,6 +40,8 @@ export function SearchResults({
     <ListBody
       ref={listRef}
       data={results}
+      // The keyboard would cover the last results.
+      onScrollBeginDrag={Keyboard.dismiss}
       renderItem={({ item: result }) => (
         <SearchResultCard
           result={result}

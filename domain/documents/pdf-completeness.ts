@@ -1,5 +1,5 @@
-/** How many bytes from each end of a file `isCompletePdf` needs. */
-export const PDF_PROBE_BYTES = 4_096;
+/** How many bytes from each end of a file `isCompletePdf` needs. Some tools pad the end. */
+export const PDF_PROBE_BYTES = 65_536;
 
 /** A linearized PDF also has a trailer near its start, which gives the offset 0. */
 const TRAILER_PATTERN = /startxref\s+0*[1-9]\d*\s*%%EOF/;
@@ -13,5 +13,5 @@ export function isCompletePdf(headBytes: Uint8Array, tailBytes: Uint8Array): boo
 }
 
 function decodeLatin1(bytes: Uint8Array): string {
-  return String.fromCharCode(...bytes);
+  return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
 }

@@ -2,13 +2,17 @@ import { getDocumentProxy } from 'unpdf';
 
 import { MAX_PAGE_COUNT } from '@/domain/documents/document';
 import { cleanPageText } from '@/domain/documents/page-text';
+import { joinTextRuns, type TextRun } from '@/domain/documents/reading-order';
 
 import { IndexingError } from './indexing-error';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
+type PdfPage = Awaited<ReturnType<Pdf['getPage']>>;
 
 /** pdf.js logs its warnings to stdout at any higher level. */
 const ERRORS_ONLY_VERBOSITY = 0;
+/** In a PDF transformation matrix `[a, b, c, d, x, y]`. */
+const HORIZONTAL_TRANSLATION_INDEX = 4;
 
 /** Returns one string per page. Rejects with an `IndexingError` if the PDF cannot be indexed. */
 export async function extractPageTexts(pdfBytes: Uint8Array): Promise<string[]> {
@@ -35,10 +39,18 @@ async function readPages(pdf: Pdf): Promise<string[]> {
   const pageTexts: string[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
-    const { items } = await page.getTextContent();
-    const runs = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''));
-    pageTexts.push(cleanPageText(runs.join('')));
+    pageTexts.push(cleanPageText(joinTextRuns(await readTextRuns(page))));
     page.cleanup();
   }
   return pageTexts;
+}
+
+async function readTextRuns(page: PdfPage): Promise<TextRun[]> {
+  const { items } = await page.getTextContent();
+  return items
+    .filter((item) => 'str' in item)
+    .map(({ str, transform, width, height, hasEOL }) => {
+      const left = Number(transform[HORIZONTAL_TRANSLATION_INDEX]);
+      return { text: str, left, width, fontSize: height, endsLine: hasEOL };
+    });
 }

@@ -23,8 +23,8 @@ export function useSearchResults(
   const indexes = useSearchIndexes(searchable);
   const results = useMemo(
     () =>
-      searchable.flatMap(({ document }, position) =>
-        findMatchingPages(indexes[position] ?? [], query).map((match) => ({
+      searchable.flatMap(({ document }, documentIndex) =>
+        findMatchingPages(indexes[documentIndex] ?? [], query).map((match) => ({
           ...match,
           document,
           query,

@@ -1,16 +1,18 @@
-import { useAppServices } from '@/context/services-context';
-import { useShowToast } from '@/context/toast-context';
-import type { StoredDocument } from '@/domain/documents/stored-document';
-import { useErrorMessage } from '@/hooks/use-error-message';
+import { useMutation } from '@tanstack/react-query';
 
-export function useToggleBookmark(stored: StoredDocument): (pageNumber: number) => void {
+import { useAppServices } from '@/context/services-context';
+import type { StoredDocument } from '@/domain/documents/stored-document';
+
+/** The caller of this hook decides where an error shows, because a sheet would cover a toast. */
+export function useToggleBookmark(
+  stored: StoredDocument,
+  onError?: (error: Error) => void,
+): { toggleBookmark(pageNumber: number): void; error: Error | null } {
   const { documents: library, adapters } = useAppServices();
-  const showToast = useShowToast();
-  const getErrorMessage = useErrorMessage();
-  return (pageNumber) => {
-    library.toggleBookmark(stored, pageNumber).then(
-      () => adapters.device.playHaptic('impact'),
-      (error: unknown) => showToast(getErrorMessage(error), 'danger'),
-    );
-  };
+  const { mutate, error } = useMutation({
+    mutationFn: (pageNumber: number) => library.toggleBookmark(stored, pageNumber),
+    onSuccess: () => adapters.device.playHaptic('impact'),
+    onError,
+  });
+  return { toggleBookmark: mutate, error };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { adminFirestore } from '@/dev/emulator-admin';
 import { createTextPdf, TestPublisher } from '@/dev/testing/documents';
@@ -158,6 +159,18 @@ describe('the viewer', () => {
     fireEvent.press(await screen.findByRole('link', { name: /Page 1/ }));
 
     expect(await screen.findByText('Page 1 of 24')).toBeVisible();
+  });
+
+  it('shows in the bookmarks sheet that a bookmark could not be stored', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { adapters } = await openViewer(memberRules);
+    await pressButton('Bookmarks');
+    adapters.storage.isFull = true;
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+
+    fireEvent.press(sheet.getByRole('button', { name: 'Bookmark this page' }));
+
+    expect(await sheet.findByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
   });
 
   it('replaces a corrupt file with a new download', async () => {

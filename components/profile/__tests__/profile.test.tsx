@@ -4,6 +4,7 @@ import { setLogLevel } from 'firebase/firestore/lite';
 import { adminFirestore } from '@/dev/emulator-admin';
 import { PathBuilder } from '@/dev/rides/path-builder';
 import { createTestOwner } from '@/dev/testing/animal-fixtures';
+import { createEntryScenario, insertTrailEntry } from '@/dev/testing/entry-scenario';
 import {
   createTestHorse,
   createTestMember,
@@ -130,19 +131,10 @@ describe('profile', () => {
   });
 
   it('names the next tournament that the member has entered', async () => {
-    const { account, member, horse } = await createTestOwner();
-    const { tournament, trail } = await createTestTournament({ name: 'Spring Cup' });
-    await insertRecord('entries', {
-      memberId: member.id,
-      horseId: horse.id,
-      tournamentId: tournament.id,
-      classIds: [trail.id],
-      totalCents: 2500,
-      status: 'confirmed',
-      submittedAt: new Date(),
-    });
+    const scenario = await createEntryScenario({ tournament: { name: 'Spring Cup' } });
+    await insertTrailEntry(scenario);
 
-    await renderApp({ account });
+    await renderApp({ account: scenario.account });
 
     expect(await screen.findByText(/^Next up: Spring Cup, /)).toBeVisible();
   });
@@ -334,5 +326,36 @@ describe('sync status', () => {
     await renderApp({ adapters, path: '/sync-status' });
 
     expect(await screen.findByText(/can’t be read, so it wasn’t sent/)).toBeVisible();
+  });
+});
+
+describe('offline after one launch', () => {
+  async function relaunchOffline(
+    getPath: (entryId: string, tournamentId: string) => string,
+  ): Promise<void> {
+    const scenario = await createEntryScenario();
+    const entryId = await insertTrailEntry(scenario);
+    const tournamentId = scenario.tournament.id;
+    const { adapters } = await renderApp({ account: scenario.account });
+    // The class lists are prefetched last.
+    await waitFor(() =>
+      expect([...adapters.storage.values.values()]).toContainEqual(
+        expect.stringContaining(scenario.ranchRiding.id),
+      ),
+    );
+    adapters.setOnline(false);
+    await renderApp({ adapters, path: getPath(entryId, tournamentId) });
+  }
+
+  it('opens an entry that was never opened', async () => {
+    await relaunchOffline((entryId) => `/entry/${entryId}`);
+
+    expect(await screen.findByText('You’re entered')).toBeVisible();
+  });
+
+  it('opens an entered tournament that was never opened, with its classes', async () => {
+    await relaunchOffline((_entryId, tournamentId) => `/tournament/${tournamentId}`);
+
+    expect(await screen.findByText(/Ranch Riding/)).toBeVisible();
   });
 });

@@ -6,8 +6,8 @@ export const documents: TranslationOf<typeof english> = {
   publicTitle: 'Öffentliche Dokumente',
   storedCount: '{{storedCount}} von {{totalCount}} auf diesem Handy',
   version: 'Stand {{date}}',
-  megabytes: '{{size}} MB',
-  kilobytes: '{{size}} kB',
+  megabytes: '{{size}}\u00a0MB',
+  kilobytes: '{{size}}\u00a0kB',
   empty: {
     title: 'Noch keine Dokumente',
     message: 'Sobald der Verband Regelbuch und Bedingungen veröffentlicht, findest du sie hier.',
@@ -36,7 +36,7 @@ export const documents: TranslationOf<typeof english> = {
   failures: {
     network: 'Das Laden hat nicht geklappt. Prüfe deine Verbindung und versuche es erneut.',
     'invalid-file':
-      'Es kam kein vollständiges PDF an. Melde dich in einem öffentlichen WLAN zuerst an.',
+      'Es kam kein vollständiges PDF an. Falls du ein öffentliches WLAN nutzt, melde dich dort zuerst an.',
     'too-large':
       'Die Datei ist größer als die erlaubten {{limit}} MB. Bitte melde das der Geschäftsstelle.',
     storage: 'Die Datei konnte nicht gespeichert werden. Gib Speicher frei und versuche es erneut.',
@@ -66,13 +66,14 @@ export const documents: TranslationOf<typeof english> = {
     remove: 'Lesezeichen entfernen',
     removePage: 'Lesezeichen auf Seite {{pageNumber}} entfernen',
     emptyTitle: 'Noch keine Lesezeichen',
-    emptyMessage: 'Merke dir eine Regel oder dein Pattern, um es am Einritt schnell zu finden.',
+    emptyMessage: 'Merke dir Regeln und Patterns, um sie am Einritt schnell zu finden.',
   },
   search: {
     all: 'Alle durchsuchen',
     one: 'Im Dokument suchen',
     promptTitle: 'Jede Regel in Sekunden',
-    promptMessage: 'Tippe ein Wort oder einen Paragrafen ein. Die Suche geht auch ohne Empfang.',
+    promptMessage:
+      'Tippe ein Wort oder einen Paragrafen ein. Die Suche funktioniert auch ohne Empfang.',
     nothingStoredTitle: 'Noch nichts zu durchsuchen',
     nothingStoredMessage: 'Lade zuerst ein Dokument. Danach kannst du es überall durchsuchen.',
     nothingStoredAction: 'Dokumente anzeigen',

@@ -3,8 +3,8 @@ export const documents = {
   publicTitle: 'Public documents',
   storedCount: '{{storedCount}} of {{totalCount}} on this phone',
   version: 'Version of {{date}}',
-  megabytes: '{{size}} MB',
-  kilobytes: '{{size}} kB',
+  megabytes: '{{size}}\u00a0MB',
+  kilobytes: '{{size}}\u00a0kB',
   empty: {
     title: 'No documents yet',
     message: 'When the association publishes its rulebook and conditions, they appear here.',

@@ -25,6 +25,15 @@ describe('a first download', () => {
     expect(await harness.readStoredPdf()).toContain('version 1');
   });
 
+  it('accepts a file with 20 kB of padding after its trailer', async () => {
+    const content = createPdfContent('1') + '\0'.repeat(20_000);
+    harness.files.fetchFile = async () => new Response(content);
+
+    await harness.downloadDocument(createRulebook('1'));
+
+    expect(await harness.readStoredPdf()).toContain('version 1');
+  });
+
   it('runs once when it is started twice', async () => {
     const fetchFile = jest.spyOn(harness.files, 'fetchFile');
     const rulebook = createRulebook('1');
