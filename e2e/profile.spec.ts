@@ -68,6 +68,23 @@ test('a conflicting office change wins, and the member is told', async ({ app, p
   expect(await getServerZip(memberId)).toBe('10115');
 });
 
+test('an office change that arrives while the member types is not overwritten', async ({ app }) => {
+  const { account, member } = await createTestMember();
+  await app.signIn(account);
+  await expect(app.getText('Clara Brandt')).toBeVisible();
+  await app.setAirplaneMode(true);
+  await app.getButton('Edit contact details').click();
+  await app.getField('Zip code').fill('50667');
+  await adminFirestore.doc(`members/${member.id}`).update({ zip: '10115', city: 'Berlin' });
+  await app.setAirplaneMode(false);
+  await expect(app.getField('City')).toHaveValue('Berlin');
+
+  await app.getButton('Save').click();
+
+  await expect(app.getButton('A change of yours wasn’t saved')).toBeVisible();
+  expect(await getServerZip(member.id)).toBe('10115');
+});
+
 test('a second account neither sees nor sends the edit of the first', async ({ app }) => {
   const [first, second] = await Promise.all([
     createTestMember(),
