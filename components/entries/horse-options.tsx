@@ -17,6 +17,8 @@ import { useToday } from '@/hooks/use-now';
 /** Narrow enough that a part of the next card shows that the row scrolls. */
 const CARD_WIDTH = 164;
 const INITIAL_CARD_COUNT = 6;
+/** The default of 21 mounts 50 cards. */
+const MOUNTED_VIEWPORT_COUNT = 3;
 
 interface HorseOptionsProps {
   horses: readonly HorseProfile[];
@@ -47,6 +49,7 @@ export function HorseOptions({ horses, selectedId, onSelect }: HorseOptionsProps
       aria-label={t('entries.form.horse')}
       showsHorizontalScrollIndicator={false}
       initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       style={styles.list}
       contentContainerStyle={styles.cards}
       data={orderedHorses}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { VirtualizedOptionSheet } from '@/components/ui/option-sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useAppTheme } from '@/context/theme-context';
@@ -42,7 +42,7 @@ export function RideHorsePicker({ horseId, onSelect }: HorsePickerProps): ReactN
         <Icon name="chevron-down" size="sm" />
       </Touchable>
       {isOpen && (
-        <OptionSheet
+        <VirtualizedOptionSheet
           title={t('rides.horse.picker')}
           options={options}
           value={horseId}

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 
 import { Icon } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
-import { Sheet, type SheetProps } from './sheet';
+import { Sheet, SheetFrame, useSheetPadding, type SheetProps } from './sheet';
+
+/** Fills the tallest sheet, so that it does not grow while it opens. */
+const INITIAL_ROW_COUNT = 12;
+const MOUNTED_VIEWPORT_COUNT = 2;
 
 export interface SheetOption<Value> {
   value: Value;
@@ -11,41 +16,69 @@ export interface SheetOption<Value> {
   description?: string;
 }
 
+type OptionValue = string | number | null;
+
 interface OptionSheetProps<Value> extends Omit<SheetProps, 'children'> {
   options: readonly SheetOption<Value>[];
   value: Value;
   onSelect(value: Value): void;
 }
 
-/** A sheet that closes when one of its options is chosen. */
-export function OptionSheet<Value extends string | number | null>({
-  options,
+function OptionRow<Value>({
+  option,
   value,
   onSelect,
-  ...sheetProps
-}: OptionSheetProps<Value>): ReactNode {
+  onClose,
+}: OptionSheetProps<Value> & { option: SheetOption<Value> }): ReactNode {
+  const isSelected = option.value === value;
   return (
-    <Sheet {...sheetProps}>
-      <Column role="radiogroup" aria-label={sheetProps.title}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <ListRow
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              title={option.label}
-              titleColor={isSelected ? 'accent' : 'text'}
-              subtitle={option.description}
-              trailing={isSelected && <Icon name="checkmark-circle" size="lg" color="accent" />}
-              onPress={() => {
-                onSelect(option.value);
-                sheetProps.onClose();
-              }}
-            />
-          );
-        })}
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      title={option.label}
+      titleColor={isSelected ? 'accent' : 'text'}
+      subtitle={option.description}
+      trailing={isSelected && <Icon name="checkmark-circle" size="lg" color="accent" />}
+      onPress={() => {
+        onSelect(option.value);
+        onClose();
+      }}
+    />
+  );
+}
+
+/** A sheet that closes when one of its options is chosen. */
+export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<Value>): ReactNode {
+  const { title, options, onClose } = props;
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column role="radiogroup" aria-label={title}>
+        {options.map((option) => (
+          <OptionRow key={String(option.value)} option={option} {...props} />
+        ))}
       </Column>
     </Sheet>
+  );
+}
+
+/** An `OptionSheet` for options that grow with the member's data. */
+export function VirtualizedOptionSheet<Value extends OptionValue>(
+  props: OptionSheetProps<Value>,
+): ReactNode {
+  const { title, options, onClose } = props;
+  const padding = useSheetPadding();
+  return (
+    <SheetFrame title={title} onClose={onClose}>
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={options}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => <OptionRow option={item} {...props} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={MOUNTED_VIEWPORT_COUNT}
+        contentContainerStyle={padding}
+      />
+    </SheetFrame>
   );
 }

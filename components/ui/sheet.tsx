@@ -7,6 +7,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,8 +25,13 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A modal bottom sheet, open while it is mounted. The scrim and Android's back button close it. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+/** The margins of a sheet's scrolling content. */
+export function useSheetPadding(): ViewStyle {
+  return { paddingHorizontal: SPACING.xl, paddingBottom: useSafeAreaInsets().bottom + SPACING.xl };
+}
+
+/** A `Sheet` for content that scrolls by itself. */
+export function SheetFrame({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -55,15 +61,25 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             </AppText>
             <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
-          >
-            {children}
-          </ScrollView>
+          {children}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A modal bottom sheet, open while it is mounted. The scrim and Android's back button close it. */
+export function Sheet({ children, ...frameProps }: SheetProps): ReactNode {
+  const padding = useSheetPadding();
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, padding]}
+      >
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
 
@@ -78,5 +94,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   header: { padding: SPACING.lg, paddingLeft: SPACING.xl, paddingBottom: SPACING.sm },
-  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
+  content: { gap: SPACING.md },
 });
