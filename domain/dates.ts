@@ -34,8 +34,10 @@ export function getIsoMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
+/** Avoids dayjs, because the calendar calls this for hundreds of rows on each keystroke. */
 export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
-  return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
+  const monthIndex = getYear(month) * 12 + Number(month.slice(5, 7)) - 1 + monthCount;
+  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 export function getYear(date: IsoDate): number {

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListBody } from '@/components/ui/list-body';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useMemberServices } from '@/context/services-context';
+import type { IsoDate } from '@/domain/dates';
 import { getEditedHorseId } from '@/domain/edit-merging';
 import type { HorseProfile } from '@/domain/horse-profile';
 import { getInfluenzaStatus } from '@/domain/vaccination-status';
@@ -15,10 +16,10 @@ import { useToday } from '@/hooks/use-now';
 import { AnimalCard } from './animal-card';
 import { VaccinationChip } from './vaccination-chip';
 
-function HorseCard({ horse }: { horse: HorseProfile }): ReactNode {
+function HorseCard({ horse, today }: { horse: HorseProfile; today: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useMemberServices().account;
-  const status = getInfluenzaStatus(horse.vaccinations, useToday());
+  const status = getInfluenzaStatus(horse.vaccinations, today);
   const relation = t(horse.ownerMemberId === memberId ? 'animals.owned' : 'animals.ridden');
   return (
     <AnimalCard
@@ -38,6 +39,7 @@ function HorseCard({ horse }: { horse: HorseProfile }): ReactNode {
 
 export function HorseList({ query }: { query: CachedQuery<HorseProfile[]> }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const emptyState = (
     <EmptyState
       icon="horseshoe"
@@ -49,7 +51,7 @@ export function HorseList({ query }: { query: CachedQuery<HorseProfile[]> }): Re
     <ListBody
       data={query.data ?? []}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <HorseCard horse={item} />}
+      renderItem={({ item }) => <HorseCard horse={item} today={today} />}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       onRefresh={query.refetch}
     />
