@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { FormBody } from '@/components/ui/form-body';
@@ -27,7 +28,10 @@ export function BirthDateStep({ memberNo, fields, onChange }: BirthDateStepProps
 
   function submitForm(): void {
     setWasSubmitted(true);
-    if (birthDate && !isPending) submitClaim({ memberNo, birthDate });
+    if (!birthDate || isPending) return;
+    // On a small phone, the keyboard and a refusal together would hide the fields.
+    Keyboard.dismiss();
+    submitClaim({ memberNo, birthDate });
   }
 
   const footer = (

@@ -35,6 +35,9 @@ export function EntryDetail({ entry, isReceipt, onRefresh }: EntryDetailProps): 
   const canWithdraw = canWithdrawEntry(entry, tournament, nowMs);
   const isAhead = tournament.endDate >= today && tournament.status !== 'cancelled';
   const params = { id: tournament.id };
+  const calendarButton = isActiveEntry(entry) && isAhead && (
+    <AddToCalendarButton tournament={tournament} />
+  );
 
   return (
     <>
@@ -42,7 +45,7 @@ export function EntryDetail({ entry, isReceipt, onRefresh }: EntryDetailProps): 
         <EntryHeadline entry={entry} />
         <EntryTicket entry={entry} canWithdraw={canWithdraw} />
         {tournament.startDate <= today && <PlacingSection entry={entry} />}
-        {isActiveEntry(entry) && isAhead && <AddToCalendarButton tournament={tournament} />}
+        {!isReceipt && calendarButton}
         {!isActiveEntry(entry) && canEnter && (
           <Button
             variant="secondary"
@@ -56,6 +59,7 @@ export function EntryDetail({ entry, isReceipt, onRefresh }: EntryDetailProps): 
       {isReceipt && (
         <ScreenFooter>
           <Button label={t('entries.title')} onPress={() => router.dismissTo(MY_ENTRIES_ROUTE)} />
+          {calendarButton}
         </ScreenFooter>
       )}
     </>

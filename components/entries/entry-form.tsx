@@ -47,7 +47,13 @@ export function EntryForm(source: EntryFormSource): ReactNode {
     <>
       <ScrollBody>
         <Section icon="horse" title={t('entries.form.horse')}>
-          <HorseOptions horses={horses} selectedId={form.horse?.id} onSelect={form.selectHorse} />
+          <HorseOptions
+            horses={horses}
+            selectedId={form.horse?.id}
+            onSelect={(horseId) => {
+              if (!isSubmitting) form.selectHorse(horseId);
+            }}
+          />
           {form.horse && <InfluenzaWarning horse={form.horse} endDate={tournament.endDate} />}
         </Section>
         <Section icon="trophy" title={t('tournaments.classes.title')}>

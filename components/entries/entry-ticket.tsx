@@ -7,7 +7,8 @@ import { TournamentSummary } from '@/components/tournaments/tournament-summary';
 import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
 import { ValueRow } from '@/components/ui/value-row';
 import { SPACING } from '@/constants/theme';
@@ -46,12 +47,12 @@ export function EntryTicket({ entry, canWithdraw }: EntryTicketProps): ReactNode
         </TournamentSummary>
       </Touchable>
       {classes?.map(({ id, code, name, feeCents }) => (
-        <Row key={id} accessible gap="md" style={styles.fee}>
-          <Column fill>
-            <AppText color="muted">{`${name} · ${code}`}</AppText>
-          </Column>
-          <AppText variant="bodyStrong">{formatEuros(feeCents)}</AppText>
-        </Row>
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={code}
+          trailing={<AppText variant="bodyStrong">{formatEuros(feeCents)}</AppText>}
+        />
       )) ?? <ValueRow label={t('tournaments.classes.title')} value={String(classIds.length)} />}
       {submittedAt !== null && (
         <ValueRow
@@ -75,5 +76,4 @@ export function EntryTicket({ entry, canWithdraw }: EntryTicketProps): ReactNode
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: SPACING.lg },
-  fee: { paddingVertical: SPACING.md },
 });
