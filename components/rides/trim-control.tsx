@@ -59,7 +59,7 @@ export function TrimControl({
             ? t('rides.trim.trimmed', { duration: formatDuration(trimmedMinutes * 60) })
             : t('rides.trim.hint')}
         </AppText>
-        <Row gap="sm">
+        <Row gap="sm" style={styles.controls}>
           <IconButton
             icon="remove"
             label={t('rides.trim.earlier')}
@@ -100,5 +100,6 @@ export function TrimControl({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
+  controls: { marginTop: SPACING.xs },
   slider: { flex: 1, height: TARGET_SIZE.minimum },
 });

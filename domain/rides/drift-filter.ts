@@ -17,6 +17,9 @@ const DRIFT_RADIUS_PER_ACCURACY = 3;
 /** Receivers report standing during real walks too, so that report only widens the radius. */
 const STANDING_DRIFT_RADIUS_M = 60;
 
+/** A shorter move between a halt and the end of the track is position noise. */
+const MIN_FINAL_MOVE_M = 10;
+
 /** Displacement over path length. */
 const MIN_SHORT_MOVE_STRAIGHTNESS = 0.9;
 
@@ -43,7 +46,7 @@ export class DriftFilter {
 
   push(step: Step): void {
     if (!isConfirmedByReceiver(step)) return this.bufferStep(step);
-    this.flush(step.from);
+    this.settleInsideRadius(step.from, 0);
     this.emit(step);
     this.wasMoving = true;
   }
@@ -56,13 +59,18 @@ export class DriftFilter {
     this.wasMoving = false;
   }
 
-  /** Settles a path that is still inside the radius. It counts if it continues or starts a move. */
   flush(lastSample: LocationFix): void {
+    this.settleInsideRadius(lastSample, MIN_FINAL_MOVE_M);
+  }
+
+  /** The buffer counts if it continues a move, or starts one that advances by `minDistanceM`. */
+  private settleInsideRadius(lastSample: LocationFix, minDistanceM: number): void {
     const anchor = this.buffer[0]?.from;
     if (this.wasMoving) {
       this.endMove();
     } else if (anchor) {
-      const isAdvancing = createStep(anchor, lastSample).speedMps > MIN_MOVING_SPEED_MPS;
+      const { distanceM, speedMps } = createStep(anchor, lastSample);
+      const isAdvancing = distanceM >= minDistanceM && speedMps > MIN_MOVING_SPEED_MPS;
       this.settleBuffer(isAdvancing && !this.isMostlyStanding() && hasSteadyHeading(this.buffer));
       this.wasMoving = false;
     }

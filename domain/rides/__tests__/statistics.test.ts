@@ -61,6 +61,11 @@ describe('moving time', () => {
     expect(getTotals(fixes).movingSeconds).toBe(20);
   });
 
+  it('leaves out a step of noise between a halt and Stop', () => {
+    const { fixes } = new PathBuilder().move(100, 1.5).stand(600).skip(2, 2);
+    expect(getTotals(fixes).movingSeconds).toBe(100);
+  });
+
   it('counts slow switchbacks', () => {
     const fixes = Array.from({ length: 181 }, (_, index) =>
       createFix(index * 10, index * 3, 7.5 * Math.abs((index % 16) - 8)),
