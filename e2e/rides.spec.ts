@@ -102,6 +102,43 @@ test('after 8 hours the app asks, and the forgotten end can be trimmed', async (
   await expect(app.getButton(/Dakota \+20 min/)).toBeVisible();
 });
 
+test('dragging the slider shortens the ride', async ({ app, page }) => {
+  await signInToRideTab(app);
+  await startRide(app);
+  await rideMinutes(app, 60);
+  await app.getButton('Stop').click();
+  const slider = page.getByRole('slider');
+  await slider.scrollIntoViewIfNeeded();
+  const { width, height } = await slider.evaluate((element) =>
+    element.getBoundingClientRect().toJSON(),
+  );
+
+  await slider.dragTo(slider, {
+    sourcePosition: { x: width - 10, y: height / 2 },
+    targetPosition: { x: width / 2, y: height / 2 },
+  });
+
+  await expect(app.getText('Shortened by 30 min.')).toBeVisible();
+  await app.getButton('Save ride').click();
+  await expect(app.getButton(/Dakota \+(29|30) min/)).toBeVisible();
+});
+
+test('notes that are typed before a restart are saved with the ride', async ({ app, page }) => {
+  await signInToRideTab(app);
+  await startRide(app);
+  await rideMinutes(app, 1);
+  await app.getButton('Stop').click();
+  await app.getField('Notes').fill('Calm at the gate');
+  await app.getButton('Back').click();
+  await expect(app.getText('Ride not saved yet')).toBeVisible();
+
+  await page.goto('/');
+  await app.getButton('Save ride').click();
+  await app.getButton(/Dakota .* Synced/).click();
+
+  await expect(app.getText('Calm at the gate')).toBeVisible();
+});
+
 test('the route can be dragged away and recentred', async ({ app, page }) => {
   await signInToRideTab(app);
   await startRide(app);

@@ -6,6 +6,12 @@ export type LocationAccess = PermissionState | 'approximate' | 'servicesOff';
 
 export type LocationFixHandler = (fixes: LocationFix[]) => Promise<void>;
 
+/** The text of Android's foreground service notification. */
+export interface ServiceNotice {
+  title: string;
+  body: string;
+}
+
 export interface LocationAdapter {
   getAccess(): Promise<LocationAccess>;
   requestAccess(): Promise<LocationAccess>;
@@ -15,8 +21,7 @@ export interface LocationAdapter {
   openLocationSettings(): Promise<void>;
   /** Sets the receiver of every batch. It also runs when the process has no view mounted. */
   setFixHandler(handler: LocationFixHandler): void;
-  /** `serviceNotice` is the text of Android's foreground service notification. */
-  startUpdates(serviceNotice: { title: string; body: string }): Promise<void>;
+  startUpdates(serviceNotice: ServiceNotice): Promise<void>;
   /** Does nothing if updates are not running. */
   stopUpdates(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/screen';
+import { useNotesDraft, useNotesDraftRemoval } from '@/hooks/rides/use-notes-draft';
 import { useRecorderState } from '@/hooks/rides/use-recorder-state';
 
 import { LiveRideScreen } from './live-ride-screen';
@@ -12,14 +13,22 @@ export function RecordingScreen(): ReactNode {
   const router = useRouter();
   const state = useRecorderState();
   const isIdle = state.phase === 'idle';
+  const storedNotes = useNotesDraft('recording' in state ? state.recording.rideId : null);
+  useNotesDraftRemoval(isIdle);
 
   useEffect(() => {
     if (isIdle) router.dismissTo('/ride');
   }, [isIdle, router]);
 
-  if (!('recording' in state)) return <Screen>{null}</Screen>;
+  if (!('recording' in state) || storedNotes === undefined) return <Screen>{null}</Screen>;
   if (state.phase === 'stopped') {
-    return <RideSummaryScreen recording={state.recording} track={state.track} />;
+    return (
+      <RideSummaryScreen
+        recording={state.recording}
+        track={state.track}
+        storedNotes={storedNotes}
+      />
+    );
   }
   return (
     <LiveRideScreen

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
@@ -13,6 +13,7 @@ import { notesFormSchema } from '@/domain/notes-form';
 import type { Recording } from '@/domain/rides/recording';
 import { analyzeTrack } from '@/domain/rides/statistics';
 import type { Track } from '@/domain/rides/track';
+import { useNotesAutosave } from '@/hooks/rides/use-notes-draft';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
 import { useHorseName } from '@/hooks/rides/use-ride-horses';
 import { useSaveRecording } from '@/hooks/rides/use-save-recording';
@@ -22,13 +23,17 @@ import { RideOverview } from './ride-overview';
 import { SummaryActions } from './summary-actions';
 import { TrimControl } from './trim-control';
 
+interface RideSummaryScreenProps {
+  recording: Recording;
+  track: Track;
+  storedNotes: string;
+}
+
 export function RideSummaryScreen({
   recording,
   track,
-}: {
-  recording: Recording;
-  track: Track;
-}): ReactNode {
+  storedNotes,
+}: RideSummaryScreenProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimeRange } = useRideFormatters();
   const horseName = useHorseName()(recording.horseId);
@@ -36,9 +41,10 @@ export function RideSummaryScreen({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(notesFormSchema),
     mode: 'onChange',
-    defaultValues: { notes: '' },
+    defaultValues: { notes: storedNotes },
   });
-  const { isDirty } = useFormState({ control });
+  const typedNotes = useWatch({ control, name: 'notes' });
+  const autosave = useNotesAutosave(recording.rideId, typedNotes);
   const [trimmedMinutes, setTrimmedMinutes] = useState(0);
   const endedAt = track.endedAt - trimmedMinutes * MINUTE_MS;
   const { range, route, totals } = useTrimmedTrack(track, endedAt);
@@ -78,7 +84,9 @@ export function RideSummaryScreen({
           onChange={setTrimmedMinutes}
         />
       </FormBody>
-      <UnsavedChangesGuard hasChanges={isDirty || trimmedMinutes > 0} />
+      <UnsavedChangesGuard
+        hasChanges={(autosave.hasFailed && typedNotes !== storedNotes) || trimmedMinutes > 0}
+      />
     </Screen>
   );
 }

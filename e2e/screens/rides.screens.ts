@@ -162,6 +162,31 @@ screenTest('recording', async ({ app, page, captureScreen }) => {
   await captureScreen('rides-discard');
 });
 
+screenTest('full storage and limit', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const expectedWarning = /StorageWriteError/;
+  await app.signIn((await createTestMember()).account);
+  await openRideTab(app);
+  await startRide(app);
+  await app.controls.getByLabel('Storage is full').check();
+  await rideMinutes(app, 20);
+  await expect(app.getText(t('rides.live.storageError'))).toBeVisible();
+  await expect(app.page.getByRole('timer')).toContainText('20:');
+  await captureScreen('rides-storage-full', { expectedWarning });
+
+  await app.controls.getByLabel('Storage is full').uncheck();
+  await expect(app.getText(t('rides.live.storageError'))).toBeHidden();
+  const skipButton = app.controls.getByRole('button', { name: 'Skip 8 hours' });
+  for (let promptIndex = 0; promptIndex < 2; promptIndex++) {
+    await skipButton.click();
+    await app.getButton(t('rides.longRide.continue')).click();
+    await expect(app.getText(t('rides.longRide.title'))).toBeHidden();
+  }
+  await skipButton.click();
+  await expect(app.getText(t('rides.summary.stopReason.durationLimit'))).toBeVisible();
+  await captureScreen('rides-summary-limit', { expectedWarning });
+});
+
 screenTest('local and refused', async ({ app, captureScreen }) => {
   const { t } = app;
   const { account, member } = await createTestMember();

@@ -6,14 +6,13 @@ import { useAdapters, useMemberServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { useForegroundEffect } from '@/hooks/use-foreground-effect';
 import { StorageWriteError } from '@/services/scoped-storage';
-import type { LocationAccess, LocationAdapter } from '@/types/ride-adapters';
+import type { LocationAccess, ServiceNotice } from '@/types/ride-adapters';
 import { logWarning } from '@/utils/logger';
 
 const ACCESS_QUERY_KEY = ['locationAccess'];
 
 export type LocationProblem = Exclude<LocationAccess, 'granted' | 'undetermined'>;
 export type PermissionStep = 'foreground' | 'background';
-type ServiceNotice = Parameters<LocationAdapter['startUpdates']>[0];
 
 export interface LocationFlow {
   /** Why the GPS cannot start. It is checked again on each return to the app. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getLocalDate } from '@/domain/dates';
 import type { TimeRange } from '@/domain/rides/track';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -21,6 +22,7 @@ export interface RideFormatters {
   formatDuration(seconds: number): string;
   /** Returns `12:36` or `1:12:36`. */
   formatStopwatch(seconds: number): string;
+  /** Names the day of an end that is not on the day of the start. */
   formatTimeRange(range: TimeRange): string;
 }
 
@@ -67,7 +69,11 @@ export function useRideFormatters(): RideFormatters {
       const minutesAndSeconds = `${padDigits(minutes)}:${padDigits(Math.floor(seconds) % 60)}`;
       return hours === 0 ? minutesAndSeconds : `${hours}:${minutesAndSeconds}`;
     },
-    formatTimeRange: ({ startedAt, endedAt }) =>
-      `${formatDate(startedAt, 'time')}–${formatDate(endedAt, 'time')}`,
+    formatTimeRange({ startedAt, endedAt }) {
+      const start = formatDate(startedAt, 'time');
+      return getLocalDate(startedAt) === getLocalDate(endedAt)
+        ? `${start}–${formatDate(endedAt, 'time')}`
+        : `${start} – ${formatDate(endedAt, 'dayMonthTime')}`;
+    },
   };
 }

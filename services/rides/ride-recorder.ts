@@ -8,7 +8,7 @@ import { createRecording } from '@/domain/rides/recording';
 import { trimTrack } from '@/domain/rides/track';
 import type { ScopedStorage } from '@/services/scoped-storage';
 import type { Clock } from '@/types/adapters';
-import type { LocationAdapter } from '@/types/ride-adapters';
+import type { LocationAdapter, ServiceNotice } from '@/types/ride-adapters';
 import { logWarning } from '@/utils/logger';
 
 import { RecordingRepository } from './recording-repository';
@@ -23,8 +23,6 @@ import {
 } from './recording-state';
 
 const LOADING_STATE: RecorderState = { phase: 'loading', ...NO_STORAGE_PROBLEMS };
-
-type ServiceNotice = Parameters<LocationAdapter['startUpdates']>[0];
 
 interface RideRecorderDependencies {
   /** The root scope. */

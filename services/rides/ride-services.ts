@@ -17,10 +17,14 @@ const rideSettingsSchema = z.object({
 });
 export type RideSettings = z.infer<typeof rideSettingsSchema>;
 
+const notesDraftSchema = z.object({ rideId: z.string(), text: z.string() }).nullable();
+
 export interface RideServices {
   localRides: LocalRideCollection;
   tracks: TrackStore;
   settings: StoredValue<RideSettings>;
+  /** The notes that are typed on the summary of the unsaved ride. */
+  notesDraft: StoredValue<z.infer<typeof notesDraftSchema>>;
   /** Keeps two callers from queueing the same upload. */
   serializeQueueing: Limit;
   sendEdit(edit: RideEdit): Promise<EditOutcome>;
@@ -34,6 +38,7 @@ export function createRideServices(scope: AccountScope): RideServices {
     localRides,
     tracks,
     settings: new StoredValue(scope.storage, 'rideSettings', rideSettingsSchema, {}),
+    notesDraft: new StoredValue(scope.storage, 'rideNotesDraft', notesDraftSchema, null),
     serializeQueueing: pLimit(1),
     sendEdit: (edit) => sender.sendEdit(edit),
   };

@@ -244,6 +244,27 @@ describe('the summary', () => {
     expect(screen.getByText('No rides yet')).toBeVisible();
   });
 
+  it('keeps the typed notes if the app is killed before Save', async () => {
+    await startRide();
+    await rideMinutes(20);
+    await press('Stop');
+    const notesField = await screen.findByLabelText('Notes');
+    await act(async () => fireEvent.changeText(notesField, 'Calm at the gate'));
+
+    await renderApp({ adapters });
+
+    expect(await screen.findByDisplayValue('Calm at the gate')).toBeVisible();
+  });
+
+  it('names the day on which an overnight ride ends', async () => {
+    await startRide();
+
+    adapters.advanceClock(24 * HOUR_MS);
+    await rideMinutes(1);
+
+    expect(await screen.findByText(/^\d+:\d+.* – .*[A-Z][a-z]{2}.*\d+:\d+/)).toBeVisible();
+  });
+
   it('returns at launch if the app was killed before Save', async () => {
     await startRide();
     await rideMinutes(20);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
+import { isStorageFullSetting } from '@/dev/preview/adapters/browser-storage';
 import {
   advanceRide,
   backgroundPermissionSetting,
@@ -125,6 +126,7 @@ export function RideControls(): ReactNode {
         Skip 8 hours
       </button>
       <SettingCheckbox label="Stand still" setting={isStandingSetting} />
+      <SettingCheckbox label="Storage is full" setting={isStorageFullSetting} />
       {!isGpsRunning && <p>Start a ride in the app to move. A restart during a ride is a crash.</p>}
     </fieldset>
   );
