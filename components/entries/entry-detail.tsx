@@ -57,7 +57,7 @@ export function EntryDetail({ entry, isReceipt, onRefresh }: EntryDetailProps): 
         {canWithdraw && !isReceipt && <WithdrawButton entry={entry} />}
       </ScrollBody>
       {isReceipt && (
-        <ScreenFooter>
+        <ScreenFooter isRaised>
           <Button label={t('entries.title')} onPress={() => router.dismissTo(MY_ENTRIES_ROUTE)} />
           {calendarButton}
         </ScreenFooter>

@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/use-now';
 
 import { ENTRY_APPEARANCES } from './entry-status-chip';
 
-const ICON_SIZE = 84;
+const ICON_SIZE = 64;
 
 interface Headline extends Omit<ChipProps, 'label'> {
   title: string;
