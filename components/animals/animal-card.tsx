@@ -18,7 +18,7 @@ interface AnimalCardProps {
 export function AnimalCard({ icon, name, details, route, chips }: AnimalCardProps): ReactNode {
   const router = useRouter();
   return (
-    <Card onPress={() => router.push(route)}>
+    <Card onPress={() => router.navigate(route)}>
       <Row gap="md">
         <IconTile icon={icon} />
         <Column fill gap="sm">

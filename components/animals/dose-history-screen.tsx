@@ -20,7 +20,7 @@ export function DoseHistoryScreen(): ReactNode {
   const horse = query.data;
   const addDose = {
     label: t('animals.dose.addTitle'),
-    onPress: () => router.push(`/horse/${horseId}/dose`),
+    onPress: () => router.navigate(`/horse/${horseId}/dose`),
   };
 
   return (

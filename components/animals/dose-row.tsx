@@ -36,7 +36,7 @@ export function DoseRow({ horseId, dose }: { horseId: string; dose: Vaccination 
       {...texts}
       leading={isPending && <Icon name="cloud-upload" color="muted" />}
       accessibilityHint={t('animals.dose.editTitle')}
-      onPress={() => router.push(`/horse/${horseId}/dose?doseId=${dose.id}`)}
+      onPress={() => router.navigate(`/horse/${horseId}/dose?doseId=${dose.id}`)}
     />
   );
 }

@@ -26,7 +26,7 @@ export function VaccinationsSection({ horse }: { horse: HorseProfile }): ReactNo
   const status = getInfluenzaStatus(doses, useToday());
   const action = {
     label: t('animals.vaccinations.add'),
-    onPress: () => router.push(`/horse/${horse.id}/dose`),
+    onPress: () => router.navigate(`/horse/${horse.id}/dose`),
   };
 
   return (
@@ -52,7 +52,7 @@ export function VaccinationsSection({ horse }: { horse: HorseProfile }): ReactNo
             <ListRow
               title={t('animals.vaccinations.showHistory', { count: doses.length })}
               titleColor="accent"
-              onPress={() => router.push(`/horse/${horse.id}/doses`)}
+              onPress={() => router.navigate(`/horse/${horse.id}/doses`)}
             />
           )}
         </RowGroup>

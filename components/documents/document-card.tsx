@@ -28,7 +28,7 @@ export function DocumentCard({ item, onRemove }: DocumentCardProps): ReactNode {
   return (
     <Card>
       <Column gap="md" testID={`document-${document.id}`}>
-        <Touchable role="link" onPress={() => router.push(getViewerRoute({ id: document.id }))}>
+        <Touchable role="link" onPress={() => router.navigate(getViewerRoute({ id: document.id }))}>
           <Row gap="md">
             <DocumentCover kind={document.kind} />
             <Column fill>

@@ -26,7 +26,7 @@ export function DocumentSearchScreen(): ReactNode {
 
   function openResult({ document, pageNumber }: SearchResult): void {
     Keyboard.dismiss();
-    router.push(getViewerRoute({ id: document.id, page: String(pageNumber), query }));
+    router.navigate(getViewerRoute({ id: document.id, page: String(pageNumber), query }));
   }
 
   if (!items.some(({ stored }) => stored)) {

@@ -41,7 +41,7 @@ export function DocumentsScreen(): ReactNode {
           <IconButton
             icon="search"
             label={t('documents.search.all')}
-            onPress={() => router.push(searchRoute)}
+            onPress={() => router.navigate(searchRoute)}
           />
         }
       />

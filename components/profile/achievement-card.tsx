@@ -51,7 +51,7 @@ export function AchievementCard({ achievement }: { achievement: Achievement }): 
   const horse = useHorse(horseId).data;
 
   return (
-    <Card style={styles.card} onPress={() => router.push(`/tournament/${tournamentId}`)}>
+    <Card style={styles.card} onPress={() => router.navigate(`/tournament/${tournamentId}`)}>
       <Row gap="md">
         <PlacingTile placing={placing} />
         <Column fill>

@@ -31,7 +31,7 @@ export function AchievementsSection({
   const showAll = {
     label: t('profile.showAll', { count }),
     accessibilityLabel: t('profile.achievements.showAllLabel', { count }),
-    onPress: () => router.push(horseId ? `/achievements?horseId=${horseId}` : '/achievements'),
+    onPress: () => router.navigate(horseId ? `/achievements?horseId=${horseId}` : '/achievements'),
   };
 
   return (

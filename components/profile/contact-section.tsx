@@ -14,7 +14,7 @@ export function ContactSection({ member }: { member: Member }): ReactNode {
   const action = {
     label: t('common.edit'),
     accessibilityLabel: t('profile.contact.editLabel'),
-    onPress: () => router.push('/edit-profile'),
+    onPress: () => router.navigate('/edit-profile'),
   };
   return (
     <Section icon="person" title={t('profile.contact.title')} action={action}>

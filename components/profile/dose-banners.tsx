@@ -37,7 +37,7 @@ export function DoseBanners(): ReactNode {
           icon="needle"
           tone={getTone([dose])}
           message={describeDose(dose, t)}
-          onPress={() => router.push(`/horse/${dose.horse.id}`)}
+          onPress={() => router.navigate(`/horse/${dose.horse.id}`)}
         />
       ))}
       {otherDoses.length > 0 && (

@@ -41,7 +41,7 @@ export function NextTournamentBanner(): ReactNode {
       tone="accent"
       icon="trophy"
       message={t('profile.attention.nextTournament', { name, dates })}
-      onPress={() => router.push(`/tournament/${id}`)}
+      onPress={() => router.navigate(`/tournament/${id}`)}
     />
   );
 }

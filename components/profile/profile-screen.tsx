@@ -63,7 +63,7 @@ export function ProfileScreen(): ReactNode {
           <IconButton
             icon="settings-outline"
             label={t('settings.title')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         }
       />

@@ -13,7 +13,7 @@ export function SyncBanner(): ReactNode {
   const router = useRouter();
   const isOnline = useIsOnline();
   const { notices, pendingEdits, hasUnreadableData } = useSyncStatus();
-  const openStatus = (): void => router.push('/sync-status');
+  const openStatus = (): void => router.navigate('/sync-status');
 
   if (notices.length > 0) return <NoticesBanner count={notices.length} />;
   if (hasUnreadableData) {

@@ -72,7 +72,7 @@ export function NoticeCard({ notice }: { notice: SyncNotice }): ReactNode {
           <Button
             {...buttonProps}
             label={t('sync.notices.open')}
-            onPress={() => router.push(route)}
+            onPress={() => router.navigate(route)}
           />
           <Button {...buttonProps} label={t('sync.notices.dismiss')} onPress={dismissNotice} />
         </Row>

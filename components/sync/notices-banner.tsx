@@ -14,7 +14,7 @@ export function NoticesBanner({ count }: { count: number }): ReactNode {
     <Banner
       tone="danger"
       message={t('profile.attention.notices', { count })}
-      onPress={() => router.push('/sync-status')}
+      onPress={() => router.navigate('/sync-status')}
     />
   );
 }
