@@ -67,6 +67,14 @@ module.exports = defineConfig([
     },
   },
   ...Object.entries(ALLOWED_IMPORTS).map(restrictImports),
+  {
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
+      ],
+    },
+  },
   { files: ['utils/logger.ts'], rules: { 'no-console': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixture callback is named `use`, like the React hook.

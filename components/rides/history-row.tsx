@@ -39,7 +39,7 @@ export function HistoryRow({ ride, horseName, today }: HistoryRowProps): ReactNo
   const isCredited = ride.bonusMinutes > 0 && ride.refusal === null;
 
   return (
-    <Card style={styles.card} onPress={() => router.push(getRideRoute(getRideReference(ride)))}>
+    <Card style={styles.card} onPress={() => router.navigate(getRideRoute(getRideReference(ride)))}>
       <RouteThumbnail points={ride.points} />
       <Column fill gap="xs">
         <Row gap="sm" align="flex-start">
