@@ -26,6 +26,13 @@ interface HorseOptionsProps {
   onSelect(horseId: string): void;
 }
 
+function getCardLayout(
+  _horses: unknown,
+  index: number,
+): { index: number; length: number; offset: number } {
+  return { index, length: CARD_WIDTH, offset: SCREEN_MARGIN + index * (CARD_WIDTH + SPACING.sm) };
+}
+
 export function HorseOptions({ horses, selectedId, onSelect }: HorseOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -50,6 +57,7 @@ export function HorseOptions({ horses, selectedId, onSelect }: HorseOptionsProps
       showsHorizontalScrollIndicator={false}
       initialNumToRender={INITIAL_CARD_COUNT}
       windowSize={MOUNTED_VIEWPORT_COUNT}
+      getItemLayout={getCardLayout}
       style={styles.list}
       contentContainerStyle={styles.cards}
       data={orderedHorses}
