@@ -28,6 +28,18 @@ describe('sign-out', () => {
     expect(await getPhoneData(app)).toEqual(UNSYNCED_DATA);
   });
 
+  it('leaves no cache entry if the app is killed as soon as the login is removed', async () => {
+    await signInWithData(app);
+    let keysAtRemoval: string[] | undefined;
+    app.services.session.store.subscribe(() => {
+      keysAtRemoval ??= [...app.storage.values.keys()];
+    });
+
+    await app.services.session.signOut();
+
+    expect(keysAtRemoval?.filter((key) => key.includes('/cache/'))).toEqual([]);
+  });
+
   it('lasts across a restart', async () => {
     await signInWithData(app);
     await app.services.session.signOut();

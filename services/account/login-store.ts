@@ -94,11 +94,14 @@ export class LoginStore {
   private async storeLogin(login: Login | null): Promise<void> {
     const { storage, firebase, clearServerCopies } = this.dependencies;
     const previous = getLinkedAccount(this.store.getState().login);
+    const isLeaving =
+      previous !== null && (previous.uid !== login?.uid || previous.memberId !== login.memberId);
+    // Cleared first, so that a kill cannot leave the copies of an account that has signed out.
+    if (isLeaving) await clearServerCopies(previous);
     await (login ? storage.writeValue(SESSION_KEY, login) : storage.removeValues([SESSION_KEY]));
     this.store.setState({ login, needsPassword: isUserMissing(login, firebase.auth.currentUser) });
-    if (previous && (previous.uid !== login?.uid || previous.memberId !== login.memberId)) {
-      await clearServerCopies(previous);
-    }
+    // The account's services stored responses until the state changed.
+    if (isLeaving) await clearServerCopies(previous);
   }
 
   private async restoreLogin(): Promise<void> {
