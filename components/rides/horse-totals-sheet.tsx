@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
+import { ListSheet } from '@/components/ui/list-sheet';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
 import type { YearSummary } from '@/domain/rides/bonus-year';
 import { useRideFormatters } from '@/hooks/rides/use-ride-formatters';
@@ -25,12 +25,16 @@ export function HorseTotalsSheet({ year, summary, onClose }: HorseTotalsSheetPro
   const getHorseName = useHorseName();
 
   return (
-    <Sheet title={t('rides.year.byHorseTitle', { year })} onClose={onClose}>
-      {summary.horses.map(({ horseId, rideCount, distanceM, bonusMinutes }) => {
+    <ListSheet
+      title={t('rides.year.byHorseTitle', { year })}
+      onClose={onClose}
+      data={summary.horses}
+      keyExtractor={({ horseId }) => String(horseId)}
+      renderItem={({ item: { horseId, rideCount, distanceM, bonusMinutes } }) => {
         const name =
           getHorseName(horseId) ?? t(horseId ? 'rides.horse.unknown' : 'rides.horse.none');
         return (
-          <Row key={String(horseId)} gap="md" style={styles.row}>
+          <Row gap="md" style={styles.row}>
             <IconTile icon={horseId ? 'horse' : 'navigate'} tone={horseId ? 'accent' : 'muted'} />
             <Column fill gap="xs">
               <Row gap="md" align="flex-start" justify="space-between">
@@ -50,12 +54,12 @@ export function HorseTotalsSheet({ year, summary, onClose }: HorseTotalsSheetPro
             </Column>
           </Row>
         );
-      })}
-    </Sheet>
+      }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.xs },
+  row: { paddingVertical: SPACING.sm },
   time: { flexShrink: 0 },
 });

@@ -12,6 +12,9 @@ interface ListBodyProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?: RefreshHandler;
 }
 
+/** The height that is rendered beyond the viewport. FlashList's default differs by platform. */
+const DRAW_DISTANCE = 250;
+
 function ItemGap(): ReactNode {
   return <View style={styles.gap} />;
 }
@@ -23,6 +26,7 @@ export function ListBody<Item>({ onRefresh, ...listProps }: ListBodyProps<Item>)
     <FlashList
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemGap}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       // The default keeps the visible row in place, which hides rows that are added above it.
       maintainVisibleContentPosition={{ disabled: true }}

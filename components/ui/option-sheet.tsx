@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
 
 import { Icon } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
-import { Sheet, SheetFrame, useSheetPadding, type SheetProps } from './sheet';
-
-/** Fills the tallest sheet, so that it does not grow while it opens. */
-const INITIAL_ROW_COUNT = 12;
-const MOUNTED_VIEWPORT_COUNT = 2;
+import { ListSheet } from './list-sheet';
+import { Sheet, type SheetProps } from './sheet';
 
 export interface SheetOption<Value> {
   value: Value;
@@ -66,19 +62,14 @@ export function VirtualizedOptionSheet<Value extends OptionValue>(
   props: OptionSheetProps<Value>,
 ): ReactNode {
   const { title, options, onClose } = props;
-  const padding = useSheetPadding();
   return (
-    <SheetFrame title={title} onClose={onClose}>
-      <FlatList
-        role="radiogroup"
-        aria-label={title}
-        data={options}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => <OptionRow option={item} {...props} />}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={MOUNTED_VIEWPORT_COUNT}
-        contentContainerStyle={padding}
-      />
-    </SheetFrame>
+    <ListSheet
+      title={title}
+      onClose={onClose}
+      role="radiogroup"
+      data={options}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={({ item }) => <OptionRow option={item} {...props} />}
+    />
   );
 }
