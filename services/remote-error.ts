@@ -18,6 +18,8 @@ const REFUSAL_CODES = [
 const UNAUTHENTICATED_CODES = ['unauthenticated', 'auth/user-token-expired', 'auth/user-disabled'];
 
 export class RemoteError extends Error {
+  override readonly name = 'RemoteError';
+
   readonly kind: RemoteErrorKind;
 
   /** `code` is Firebase's code without the `functions/` prefix; `details` come from a callable. */

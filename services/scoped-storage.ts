@@ -6,12 +6,16 @@ const ROOT_PREFIX = 'concho/v1/';
 
 /** The stored value exists but is not valid JSON of the expected schema. */
 export class InvalidStoredValueError extends Error {
+  override readonly name = 'InvalidStoredValueError';
+
   constructor(key: string, cause: unknown) {
     super(`The value of storage key "${key}" does not match its schema.`, { cause });
   }
 }
 
 export class StorageWriteError extends Error {
+  override readonly name = 'StorageWriteError';
+
   constructor(key: string, cause: unknown) {
     super(`Could not write storage key "${key}": ${String(cause)}`, { cause });
   }

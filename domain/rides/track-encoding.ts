@@ -25,6 +25,8 @@ export const encodedTrackSchema = z.object({
 export type EncodedTrack = z.infer<typeof encodedTrackSchema>;
 
 export class InvalidTrackError extends Error {
+  override readonly name = 'InvalidTrackError';
+
   constructor(
     readonly reason: 'invalidTrack' | 'tooLong' | 'tooManySamples',
     message: string,

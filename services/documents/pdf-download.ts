@@ -8,6 +8,8 @@ export const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 export type DownloadFailure = 'network' | 'invalid-file' | 'too-large' | 'storage';
 
 export class DownloadError extends Error {
+  override readonly name = 'DownloadError';
+
   constructor(
     readonly failure: DownloadFailure,
     message: string,
