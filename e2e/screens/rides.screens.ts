@@ -123,10 +123,12 @@ screenTest('recording', async ({ app, page, captureScreen }) => {
   await startRide(app);
   await rideMinutes(app, 10);
   await expect(app.getText(t('rides.live.progress', { minutes: 10 }))).toBeVisible();
+  await expect(app.page.getByRole('timer')).toContainText('10:');
   await captureScreen('rides-live-before-bonus');
   await rideMinutes(app, 20);
   await rideMinutes(app, 20);
   await expect(app.getText('50 min')).toBeVisible();
+  await expect(app.page.getByRole('timer')).toContainText('50:');
   await captureScreen('rides-live');
 
   await app.getButton(t('rides.live.minimize')).click();
