@@ -3,18 +3,15 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormBody } from '@/components/ui/form-body';
-import { PageIntro } from '@/components/ui/page-intro';
-import { Screen, StackHeader } from '@/components/ui/screen';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useAppServices } from '@/context/services-context';
 import { createChangeEmailFormSchema, type Credentials } from '@/domain/credentials';
 import { useReauthenticatedMutation } from '@/hooks/account/use-reauthenticated-mutation';
 import { useSessionState } from '@/hooks/use-session';
 
+import { AccountFormScreen } from './account-form-screen';
 import { CompletionScreen } from './completion-screen';
 import { LoginEmailField, PasswordField } from './credential-fields';
-import { SubmitFooter } from './submit-footer';
 
 export function ChangeEmailScreen(): ReactNode {
   const { t, i18n } = useTranslation();
@@ -43,36 +40,30 @@ export function ChangeEmailScreen(): ReactNode {
       />
     );
   }
-  const footer = (
-    <SubmitFooter
-      label={t('account.changeEmail.submit')}
-      isBusy={isPending}
-      onPress={submitForm}
-      errorMessage={errorMessage}
-    />
-  );
   return (
-    <Screen>
-      <StackHeader />
-      <FormBody footer={footer}>
-        <PageIntro
-          title={t('account.changeEmail.title')}
-          message={t('account.changeEmail.message', { email: currentEmail })}
-        />
-        <LoginEmailField
-          control={control}
-          name="email"
-          label={t('account.changeEmail.newEmail')}
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <PasswordField
-          control={control}
-          name="password"
-          label={t('account.currentPassword')}
-          onSubmitEditing={() => submitForm()}
-        />
-      </FormBody>
+    <AccountFormScreen
+      title={t('account.changeEmail.title')}
+      message={t('account.changeEmail.message', { email: currentEmail })}
+      submit={{
+        label: t('account.changeEmail.submit'),
+        isBusy: isPending,
+        onPress: submitForm,
+        errorMessage,
+      }}
+    >
+      <LoginEmailField
+        control={control}
+        name="email"
+        label={t('account.changeEmail.newEmail')}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('account.currentPassword')}
+        onSubmitEditing={() => submitForm()}
+      />
       <UnsavedChangesGuard hasChanges={isDirty} />
-    </Screen>
+    </AccountFormScreen>
   );
 }

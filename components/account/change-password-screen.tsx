@@ -3,17 +3,14 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormBody } from '@/components/ui/form-body';
-import { PageIntro } from '@/components/ui/page-intro';
-import { Screen, StackHeader } from '@/components/ui/screen';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { useAppServices } from '@/context/services-context';
 import { changePasswordFormSchema, type PasswordChange } from '@/domain/credentials';
 import { useReauthenticatedMutation } from '@/hooks/account/use-reauthenticated-mutation';
 
+import { AccountFormScreen } from './account-form-screen';
 import { CompletionScreen } from './completion-screen';
 import { PasswordField } from './credential-fields';
-import { SubmitFooter } from './submit-footer';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,41 +36,35 @@ export function ChangePasswordScreen(): ReactNode {
       />
     );
   }
-  const footer = (
-    <SubmitFooter
-      label={t('account.changePassword.action')}
-      isBusy={isPending}
-      onPress={submitForm}
-      errorMessage={errorMessage}
-    />
-  );
   return (
-    <Screen>
-      <StackHeader />
-      <FormBody footer={footer}>
-        <PageIntro
-          title={t('account.changePassword.title')}
-          message={t('account.changePassword.message')}
-        />
-        <PasswordField
-          control={control}
-          name="password"
-          label={t('account.currentPassword')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
-        />
-        <PasswordField
-          control={control}
-          name="newPassword"
-          label={t('account.changePassword.newPassword')}
-          icon="key-outline"
-          autoComplete="new-password"
-          hint={t('account.create.passwordHint')}
-          onSubmitEditing={() => submitForm()}
-        />
-      </FormBody>
+    <AccountFormScreen
+      title={t('account.changePassword.title')}
+      message={t('account.changePassword.message')}
+      submit={{
+        label: t('account.changePassword.action'),
+        isBusy: isPending,
+        onPress: submitForm,
+        errorMessage,
+      }}
+    >
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('account.currentPassword')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label={t('account.changePassword.newPassword')}
+        icon="key-outline"
+        autoComplete="new-password"
+        hint={t('account.create.passwordHint')}
+        onSubmitEditing={() => submitForm()}
+      />
       <UnsavedChangesGuard hasChanges={isDirty} />
-    </Screen>
+    </AccountFormScreen>
   );
 }

@@ -3,15 +3,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormBody } from '@/components/ui/form-body';
-import { PageIntro } from '@/components/ui/page-intro';
-import { Screen, StackHeader } from '@/components/ui/screen';
 import { useAppServices } from '@/context/services-context';
 import { createAccountFormSchema, type Credentials } from '@/domain/credentials';
 import { useAuthMutation } from '@/hooks/account/use-auth-mutation';
 
+import { AccountFormScreen } from './account-form-screen';
 import { LoginEmailField, PasswordField } from './credential-fields';
-import { SubmitFooter } from './submit-footer';
 
 export function CreateAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,32 +22,29 @@ export function CreateAccountScreen(): ReactNode {
   });
   const submitForm = handleSubmit(submitValues);
 
-  const footer = (
-    <SubmitFooter
-      label={t('account.createAccount')}
-      isBusy={isPending}
-      onPress={submitForm}
-      errorMessage={errorMessage}
-    />
-  );
   return (
-    <Screen>
-      <StackHeader />
-      <FormBody footer={footer}>
-        <PageIntro title={t('account.create.title')} message={t('account.create.message')} />
-        <LoginEmailField
-          control={control}
-          name="email"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <PasswordField
-          control={control}
-          name="password"
-          autoComplete="new-password"
-          hint={t('account.create.passwordHint')}
-          onSubmitEditing={() => submitForm()}
-        />
-      </FormBody>
-    </Screen>
+    <AccountFormScreen
+      title={t('account.create.title')}
+      message={t('account.create.message')}
+      submit={{
+        label: t('account.createAccount'),
+        isBusy: isPending,
+        onPress: submitForm,
+        errorMessage,
+      }}
+    >
+      <LoginEmailField
+        control={control}
+        name="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        autoComplete="new-password"
+        hint={t('account.create.passwordHint')}
+        onSubmitEditing={() => submitForm()}
+      />
+    </AccountFormScreen>
   );
 }

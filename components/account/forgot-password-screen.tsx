@@ -4,8 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { FormBody } from '@/components/ui/form-body';
-import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, StackHeader } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useAppServices } from '@/context/services-context';
@@ -13,8 +11,8 @@ import { passwordResetFormSchema } from '@/domain/credentials';
 import { useAuthMutation } from '@/hooks/account/use-auth-mutation';
 import { useGoBack } from '@/hooks/use-go-back';
 
+import { AccountFormScreen } from './account-form-screen';
 import { LoginEmailField } from './credential-fields';
-import { SubmitFooter } from './submit-footer';
 
 export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t, i18n } = useTranslation();
@@ -29,18 +27,10 @@ export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string })
   });
   const submitForm = handleSubmit(submitValues);
 
-  const footer = (
-    <SubmitFooter
-      label={t('account.reset.submit')}
-      isBusy={isPending}
-      onPress={submitForm}
-      errorMessage={errorMessage}
-    />
-  );
-  return (
-    <Screen>
-      <StackHeader />
-      {acceptedValues ? (
+  if (acceptedValues) {
+    return (
+      <Screen>
+        <StackHeader />
         <ScrollBody>
           <EmptyState
             icon="mail-open-outline"
@@ -49,17 +39,26 @@ export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string })
             action={{ label: t('account.reset.backToSignIn'), onPress: goBack }}
           />
         </ScrollBody>
-      ) : (
-        <FormBody footer={footer}>
-          <PageIntro title={t('account.reset.title')} message={t('account.reset.message')} />
-          <LoginEmailField
-            control={control}
-            name="email"
-            returnKeyType="send"
-            onSubmitEditing={() => submitForm()}
-          />
-        </FormBody>
-      )}
-    </Screen>
+      </Screen>
+    );
+  }
+  return (
+    <AccountFormScreen
+      title={t('account.reset.title')}
+      message={t('account.reset.message')}
+      submit={{
+        label: t('account.reset.submit'),
+        isBusy: isPending,
+        onPress: submitForm,
+        errorMessage,
+      }}
+    >
+      <LoginEmailField
+        control={control}
+        name="email"
+        returnKeyType="send"
+        onSubmitEditing={() => submitForm()}
+      />
+    </AccountFormScreen>
   );
 }
