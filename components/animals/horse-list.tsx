@@ -16,6 +16,9 @@ import { useToday } from '@/hooks/use-now';
 import { AnimalCard } from './animal-card';
 import { VaccinationChip } from './vaccination-chip';
 
+/** About one row. Members have few horses, so the list opens often and rarely scrolls fast. */
+const DRAW_DISTANCE = 100;
+
 function HorseCard({ horse, today }: { horse: HorseProfile; today: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useMemberServices().account;
@@ -50,6 +53,7 @@ export function HorseList({ query }: { query: CachedQuery<HorseProfile[]> }): Re
   return (
     <ListBody
       data={query.data ?? []}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HorseCard horse={item} today={today} />}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
