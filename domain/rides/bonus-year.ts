@@ -36,17 +36,20 @@ export function getBonusYearStart(year: number): number {
 
 /** Sums up those of `rides` that belong to `year`. */
 export function summarizeYear(rides: readonly Ride[], year: number): YearSummary {
-  const yearRides = rides.filter((ride) => getBonusYear(ride.startedAt) === year);
+  const startMs = getBonusYearStart(year);
+  const endMs = getBonusYearStart(year + 1);
+  const yearRides = rides.filter(({ startedAt }) => startedAt >= startMs && startedAt < endMs);
   const bonusMinutesByMonth = new Array<number>(12).fill(0);
-  for (const { startedAt, bonusMinutes } of yearRides) {
-    const monthIndex = toBerlinTime(startedAt).getUTCMonth();
-    bonusMinutesByMonth[monthIndex] = (bonusMinutesByMonth[monthIndex] ?? 0) + bonusMinutes;
+  const ridesByHorseId = new Map<string | null, Ride[]>();
+  for (const ride of yearRides) {
+    const monthIndex = toBerlinTime(ride.startedAt).getUTCMonth();
+    bonusMinutesByMonth[monthIndex] = (bonusMinutesByMonth[monthIndex] ?? 0) + ride.bonusMinutes;
+    const horseRides = ridesByHorseId.get(ride.horseId) ?? [];
+    horseRides.push(ride);
+    ridesByHorseId.set(ride.horseId, horseRides);
   }
-  const horses = [...new Set(yearRides.map((ride) => ride.horseId))]
-    .map((horseId) => ({
-      horseId,
-      ...summarizeRides(yearRides.filter((ride) => ride.horseId === horseId)),
-    }))
+  const horses = [...ridesByHorseId]
+    .map(([horseId, horseRides]) => ({ horseId, ...summarizeRides(horseRides) }))
     .sort((first, second) => second.bonusMinutes - first.bonusMinutes);
   return { ...summarizeRides(yearRides), bonusMinutesByMonth, horses };
 }
