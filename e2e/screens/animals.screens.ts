@@ -93,6 +93,8 @@ screenTest('animals without data', async ({ app, page, captureScreen }) => {
   await expect(app.getText(t('common.loadError.title'))).toBeVisible();
   await captureScreen('animals-error');
 
+  // The launch's prefetch must have failed too, or it would load the horses before Retry does.
+  await page.waitForLoadState('networkidle');
   await app.repairBackend();
   await app.getButton(t('common.retry')).click();
   await expect(app.getText(t('animals.noHorses.title'))).toBeVisible();
