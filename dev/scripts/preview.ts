@@ -14,14 +14,20 @@ import { ScriptError, type ScriptScope } from './run-script';
 
 const EXPORT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
-/** The preview's PDF viewer loads the pdf.js worker and fonts by URL. */
-async function copyPdfAssets(): Promise<void> {
-  const packageDirectory = path.dirname(
-    require.resolve('pdfjs-dist/package.json', { paths: [PREVIEW_DIRECTORY] }),
-  );
-  for (const assetPath of ['legacy/build/pdf.worker.min.mjs', 'standard_fonts']) {
+/** The packages' files that the preview loads by URL: its font, and the pdf.js worker and fonts. */
+const PUBLIC_ASSETS = [
+  ['@fontsource-variable/inter', 'files/inter-latin-wght-normal.woff2'],
+  ['pdfjs-dist', 'legacy/build/pdf.worker.min.mjs'],
+  ['pdfjs-dist', 'standard_fonts'],
+] as const;
+
+async function copyPublicAssets(): Promise<void> {
+  for (const [packageName, assetPath] of PUBLIC_ASSETS) {
+    const manifestPath = require.resolve(`${packageName}/package.json`, {
+      paths: [PREVIEW_DIRECTORY],
+    });
     const outputPath = path.join(PREVIEW_DIRECTORY, 'public/generated', path.basename(assetPath));
-    await cp(path.join(packageDirectory, assetPath), outputPath, { recursive: true });
+    await cp(path.join(path.dirname(manifestPath), assetPath), outputPath, { recursive: true });
   }
 }
 
@@ -43,7 +49,7 @@ async function requestBundle(): Promise<void> {
 /** Starts Expo's web dev server, and resolves once the bundle is built. */
 export async function startPreviewDevServer(scope: ScriptScope): Promise<void> {
   console.log('Bundling the preview…');
-  await copyPdfAssets();
+  await copyPublicAssets();
   const command = createExpoCommand({
     name: "Expo's dev server",
     args: ['start', '--web', '--localhost', '--port', String(PORTS.preview)],
@@ -59,7 +65,7 @@ export async function startPreviewDevServer(scope: ScriptScope): Promise<void> {
 /** Builds the preview in production mode. */
 export async function exportPreview(scope: ScriptScope): Promise<void> {
   console.log('Exporting the preview…');
-  await copyPdfAssets();
+  await copyPublicAssets();
   await runCommand(
     scope,
     createExpoCommand({
