@@ -69,7 +69,7 @@ test('the viewer reopens at the last page after a restart', async ({ app, page }
   await app.getButton('Back').click();
   await expect(driver.card).toBeVisible();
 
-  await page.reload();
+  await app.restartAt('/documents');
   await driver.openDocument();
 
   await expectDrawnPage(app, 3);

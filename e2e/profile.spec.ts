@@ -23,7 +23,6 @@ async function editZipOffline(app: AppDriver): Promise<string> {
 
 test('check 3: an invalid zip is refused, and a valid one is there after a restart', async ({
   app,
-  page,
 }) => {
   const { account, member } = await createTestMember();
   await app.signIn(account);
@@ -38,14 +37,14 @@ test('check 3: an invalid zip is refused, and a valid one is there after a resta
   await expect(app.getText('Mühlenweg 8, 50667 Wermelskirchen')).toBeVisible();
   await expect.poll(() => getServerZip(member.id)).toBe('50667');
 
-  await page.reload();
+  await app.restartAt('/');
   await expect(app.getText('Mühlenweg 8, 50667 Wermelskirchen')).toBeVisible();
 });
 
-test('an offline edit survives a restart and syncs', async ({ app, page }) => {
+test('an offline edit survives a restart and syncs', async ({ app }) => {
   const memberId = await editZipOffline(app);
 
-  await page.reload();
+  await app.restartAt('/');
   await expect(app.getText('Mühlenweg 8, 50667 Wermelskirchen')).toBeVisible();
   await expect(app.getText('Waiting to sync')).toBeVisible();
   await app.setAirplaneMode(false);
@@ -54,13 +53,13 @@ test('an offline edit survives a restart and syncs', async ({ app, page }) => {
   expect(await getServerZip(memberId)).toBe('50667');
 });
 
-test('a conflicting office change wins, and the member is told', async ({ app, page }) => {
+test('a conflicting office change wins, and the member is told', async ({ app }) => {
   const memberId = await editZipOffline(app);
   await adminFirestore.doc(`members/${memberId}`).update({ zip: '10115' });
 
   await app.setAirplaneMode(false);
   await expect(app.getText('Mühlenweg 8, 10115 Wermelskirchen')).toBeVisible();
-  await page.reload();
+  await app.restartAt('/');
   await app.getButton('A change of yours wasn’t saved').click();
 
   await expect(app.getText(/changed elsewhere in the meantime/)).toBeVisible();

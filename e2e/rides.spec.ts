@@ -132,7 +132,7 @@ test('notes that are typed before a restart are saved with the ride', async ({ a
   await app.getButton('Back').click();
   await expect(app.getText('Ride not saved yet')).toBeVisible();
 
-  await page.goto('/');
+  await app.restartAt('/ride');
   await app.getButton('Save ride').click();
   await app.getButton(/Dakota .* Synced/).click();
 

@@ -75,9 +75,7 @@ test('an offline entry stays a draft across a restart until it is submitted', as
 
   await app.getButton('Save draft').click();
   await expect(app.getText('Submit when online')).toBeVisible();
-  // The browser's address follows the screen asynchronously, and a reload opens that address.
-  await expect(page).toHaveURL(/segment=entries/);
-  await page.reload();
+  await app.restartAt(/segment=entries/);
   await expect(app.getText('Submit when online')).toBeVisible();
   await app.setAirplaneMode(false);
   await expect(app.getText('Ready to submit')).toBeVisible();

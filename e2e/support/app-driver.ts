@@ -53,6 +53,15 @@ export class AppDriver {
     await expect(this.page).not.toHaveURL(/sign-in/);
   }
 
+  /**
+   * Restarts the app on the screen at `path`. The browser's address follows the screen
+   * asynchronously, and an early reload would open the previous screen.
+   */
+  async restartAt(path: string | RegExp): Promise<void> {
+    await expect(this.page).toHaveURL(path);
+    await this.page.reload();
+  }
+
   /** Airplane mode stays as it is across a reload. */
   async setAirplaneMode(isOn: boolean): Promise<void> {
     await this.controls.getByLabel('Airplane mode').setChecked(isOn);
