@@ -8,6 +8,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   // The first call of a function starts a process in the emulator, which takes seconds.
   expect: { timeout: 30_000 },
